@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { textColors, typography, type TextColor, type TextVariant } from '@/constants/theme';
+
+const MAX_FONT_SCALE = 2;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'default',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: textColors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
