@@ -6,6 +6,9 @@ export const colors = {
   border: '#334155',
   controlOutline: '#64748b',
   tabBar: '#020617',
+  tabBarOverlay: '#020617e6',
+  avatar: '#e0f2fe',
+  switchThumb: '#ffffff',
   backdrop: '#020617b3',
   headerGradient: ['#0369a1', '#0c4a6e'],
   headerCircle: '#ffffff0a',
@@ -29,6 +32,7 @@ export const textColors = {
   secondary: '#94a3b8',
   headerSubtitle: '#e0f2fe',
   onAccent: '#0f172a',
+  onAvatar: '#0c4a6e',
   primary: tones.primary.text,
   success: tones.success.text,
   warning: tones.warning.text,
@@ -51,12 +55,19 @@ export const typography = {
   heading: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.semiBold },
   button: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.semiBold },
   body: { fontSize: 15, lineHeight: 22, fontFamily: fontFamilies.regular },
+  bodyStrong: { fontSize: 15, lineHeight: 22, fontFamily: fontFamilies.semiBold },
+  chip: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.medium },
   label: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.semiBold },
   secondary: { fontSize: 13, lineHeight: 20, fontFamily: fontFamilies.regular },
   caption: { fontSize: 12, lineHeight: 16, fontFamily: fontFamilies.medium },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** `maxFontSizeMultiplier` for text inside a shape of fixed size, such as a ring or a tab. */
+export const FIXED_SHAPE_FONT_SCALE = 1.2;
 
 export const spacing = {
   xs: 4,

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { textColors, typography, type TextColor, type TextVariant } from '@/constants/theme';
-
-const MAX_FONT_SCALE = 2;
+import {
+  MAX_FONT_SCALE,
+  textColors,
+  typography,
+  type TextColor,
+  type TextVariant,
+} from '@/constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

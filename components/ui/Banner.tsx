@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fontFamilies, radii, spacing, tones, type Tone } from '@/constants/theme';
+import type { IconName } from '@/types/icons';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+
+interface BannerProps {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+/** For the `banner` slot of Screen. It has its own margins, so an empty slot takes no space. */
+export function Banner({ message, icon, tone = 'warning' }: BannerProps): ReactElement {
+  useAnnouncement(message);
+
+  return (
+    <View accessible role="status" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
+      {icon && <Icon name={icon} size={16} color={tone} />}
+      <AppText variant="secondary" color={tone} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    marginTop: spacing.md,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.input,
+  },
+  message: { flexShrink: 1, fontFamily: fontFamilies.medium },
+});

@@ -1,0 +1,98 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { useRefreshControl } from './useRefreshControl';
+
+// Measured from the caret, so it covers the rest of the focused field and its error text.
+const CARET_BOTTOM_MARGIN = 64;
+
+interface ScreenProps {
+  header?: ReactNode;
+  banner?: ReactNode;
+  children: ReactNode;
+  /** Pinned above the keyboard, the home indicator and the tab bar. */
+  footer?: ReactNode;
+  /** Pass `false` when `children` contains its own list. `onRefresh` then has no effect. */
+  isScrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function Screen({
+  header,
+  banner,
+  children,
+  footer,
+  isScrollable = true,
+  onRefresh,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      {header}
+      {banner}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={CARET_BOTTOM_MARGIN + (footer ? footerHeight : 0)}
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          refreshControl={refreshControl}
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? spacing.xs : bottomInset + spacing.lg },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footer ? footerHeight : 0}
+          style={[styles.fill, !footer && { marginBottom: bottomInset }]}
+        >
+          <View style={[styles.content, styles.fill]}>{children}</View>
+        </KeyboardAvoidingView>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset }} style={{ marginBottom: bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.page,
+  },
+});

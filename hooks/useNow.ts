@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns the device clock in epoch milliseconds, and re-renders the caller every `intervalMs`. */
+export function useNow(intervalMs: number): number {
+  const [nowMs, setNowMs] = useState(() => Date.now());
+
+  useEffect(() => {
+    const intervalId = setInterval(() => setNowMs(Date.now()), intervalMs);
+    return () => clearInterval(intervalId);
+  }, [intervalMs]);
+
+  return nowMs;
+}
