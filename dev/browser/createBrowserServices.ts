@@ -1,8 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createElement, type ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppServices } from '@/services/appServices';
+import { openDatabase } from '@/services/native/database';
 import { createPhotoPicker } from '@/services/native/photoPicker';
 
 import { getDevApiUrl } from '../devApiUrl';
@@ -64,7 +64,7 @@ export function createBrowserServices(): { services: AppServices; DevPanel: Comp
       apiUrl,
       tokenStore: browserTokenStore,
       connectivity: browserConnectivity,
-      openDatabase: () => openDatabaseAsync('fieldhop.db'),
+      openDatabase,
       SiteMap: FakeSiteMap,
       TimePicker: FakeTimePicker,
       photoPicker: createPhotoPicker(async (uri) => (await fetch(uri)).blob()),
