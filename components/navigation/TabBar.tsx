@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { useContext, type ReactElement } from 'react';
@@ -34,7 +31,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   const { width } = useWindowDimensions();
   const sideMargin = width < MIN_WIDTH_FOR_FULL_GUTTER ? spacing.sm : spacing.gutter;
   const bottomMargin = Math.max(insets.bottom, spacing.md);
@@ -51,7 +48,9 @@ export function TabBar({
   return (
     <View
       role="tablist"
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height + bottomMargin)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        reportLayout?.({ width: layout.width, height: layout.height + bottomMargin })
+      }
       style={[styles.container, { left: sideMargin, right: sideMargin, bottom: bottomMargin }]}
     >
       <View style={styles.background}>

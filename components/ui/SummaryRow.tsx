@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing, type TextColor, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE, spacing, type TextColor, type Tone } from '@/constants/theme';
 import type { IconName } from '@/types/icons';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+
+// With less width for the text, `trailing` wraps to its own line.
+const MIN_TEXT_WIDTH = 72;
 
 interface SummaryRowProps {
   title: string;
@@ -27,10 +30,13 @@ export function SummaryRow({
   isLarge = false,
   trailing,
 }: SummaryRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <View style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} size={isLarge ? 'large' : 'medium'} />}
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <AppText variant={isLarge ? 'heading' : 'bodyStrong'} color={titleColor}>
           {title}
         </AppText>
@@ -46,6 +52,12 @@ export function SummaryRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
