@@ -1,0 +1,93 @@
+import { sql } from 'drizzle-orm';
+import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+
+import { createPool, type Executor } from './database.js';
+import { describeError, logError, logger } from './logger.js';
+import type { Runtime } from './runtime.js';
+
+const POLL_INTERVAL_MS = 500;
+const RUNNER_POOL_SIZE = 4;
+
+export interface Task {
+  name: string;
+  /** May run late or more than once, so it rechecks the stored state. */
+  run(runtime: Runtime, payload: unknown): Promise<void>;
+  /** A cron pattern. A scheduled task also runs once at startup. */
+  schedule?: string;
+}
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** Replaces a waiting task that has the same key. */
+  key?: string;
+  maxAttempts?: number;
+}
+
+export interface TaskRunner {
+  /** Waits for the running tasks. */
+  stop(): Promise<void>;
+}
+
+export const taskQueueLogger = new Logger(() => (level, message) => {
+  if (String(level) === 'error') {
+    logger.error(message);
+  }
+});
+
+/** Pass the transaction that causes the task, so that both commit or neither does. */
+export async function enqueueTask(
+  executor: Executor,
+  taskName: string,
+  payload: object,
+  { runAt, key, maxAttempts }: EnqueueOptions = {},
+): Promise<void> {
+  await executor.execute(sql`
+    select 1 from graphile_worker.add_job(
+      ${taskName},
+      ${JSON.stringify(payload)}::json,
+      run_at => ${runAt ?? null},
+      job_key => ${key ?? null},
+      max_attempts => ${maxAttempts ?? null}
+    )`);
+}
+
+async function runTask(runtime: Runtime, task: Task, payload: unknown): Promise<void> {
+  await task.run(runtime, payload).catch((error: unknown) => {
+    logError('Task failed', error, { taskName: task.name });
+    // graphile-worker logs and stores the message, and the original one may quote bound values.
+    throw new Error(`Task ${task.name} failed with ${describeError(error).type}`);
+  });
+}
+
+export async function startTaskRunner(
+  runtime: Runtime,
+  tasks: Task[],
+  concurrency: number,
+): Promise<TaskRunner> {
+  const taskList: TaskList = {};
+  const cronItems = [];
+  for (const task of tasks) {
+    taskList[task.name] = (payload) => runTask(runtime, task, payload);
+    if (task.schedule !== undefined) {
+      cronItems.push({ task: task.name, match: task.schedule });
+      await enqueueTask(runtime.database, task.name, {}, { key: task.name });
+    }
+  }
+
+  const pool = createPool(runtime.config.DATABASE_URL, RUNNER_POOL_SIZE);
+  const runner = await run({
+    pgPool: pool,
+    taskList,
+    parsedCronItems: parseCronItems(cronItems),
+    concurrency,
+    pollInterval: POLL_INTERVAL_MS,
+    noHandleSignals: true,
+    logger: taskQueueLogger,
+  });
+  return {
+    async stop() {
+      await runner.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { z } from '@hono/zod-openapi';
+
+const EARLIEST_TIMESTAMP = new Date('1970-01-01T00:00:00Z');
+const LATEST_TIMESTAMP = new Date('2200-01-01T00:00:00Z');
+
+/** Trimmed text whose length counts Unicode code points. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      // PostgreSQL cannot store either.
+      (text) => !text.includes('\0') && text.isWellFormed(),
+      'Must not contain NUL characters or unpaired surrogates',
+    )
+    .refine((text) => {
+      const codePointCount = [...text].length;
+      return codePointCount >= minLength && codePointCount <= maxLength;
+    }, `Must have ${minLength} to ${maxLength} characters`)
+    .openapi({ minLength, maxLength });
+}
+
+/** A numeric code as a string, which keeps leading zeros. Whitespace is ignored. */
+export function createCodeSchema(digitCount: number): z.ZodString {
+  return z
+    .string()
+    .normalize('NFKC')
+    .overwrite((code) => code.replace(/\s/g, ''))
+    .regex(new RegExp(`^[0-9]{${digitCount}}$`), `Must be ${digitCount} digits from 0 to 9`);
+}
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const reasonSchema = createTextSchema(1, 500);
+
+export const coordinatesSchema = z
+  .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
+  .openapi('Coordinates');
+
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp))
+  .refine(
+    (date) => date >= EARLIEST_TIMESTAMP && date < LATEST_TIMESTAMP,
+    'Must be in the years 1970 to 2199',
+  );
