@@ -1,0 +1,100 @@
+import { randomBytes } from 'node:crypto';
+
+import { and, eq, sql } from 'drizzle-orm';
+
+import {
+  databaseTime,
+  definePreparedQuery,
+  getOnlyRow,
+  type Database,
+  type Executor,
+} from '../../core/database.js';
+import { ProblemError } from '../../core/errors.js';
+import type { Runtime } from '../../core/runtime.js';
+import { hashToken } from '../../core/secrets.js';
+import { runUnitOfWork, type UnitOfWork } from '../../core/unitOfWork.js';
+import { workers, type WorkerRow } from '../workers/workers.model.js';
+import { getWorker, lockWorkerRow, updateWorker } from '../workers/workers.service.js';
+import { authUsers } from './auth.model.js';
+import type { Session } from './auth.validation.js';
+import { isSessionValid, sessions } from './sessions.model.js';
+
+const SESSION_TTL_DAYS = 90;
+const TOKEN_BYTE_COUNT = 32;
+
+const getSessionQuery = definePreparedQuery((database) =>
+  database
+    .select({ workerId: sessions.workerId })
+    .from(sessions)
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isSessionValid))
+    .prepare('find_session'),
+);
+
+export async function findWorkerIdByToken(
+  database: Database,
+  token: string,
+): Promise<string | undefined> {
+  const [session] = await getSessionQuery(database).execute({ tokenHash: hashToken(token) });
+  return session?.workerId;
+}
+
+async function findOrCreateWorkerId(transaction: Executor, email: string): Promise<string> {
+  // The no-op updates make RETURNING yield the existing row on a conflict.
+  const { authUserId } = getOnlyRow(
+    await transaction
+      .insert(authUsers)
+      .values({ email })
+      .onConflictDoUpdate({ target: authUsers.email, set: { createdAt: authUsers.createdAt } })
+      .returning({ authUserId: authUsers.id }),
+  );
+  const { workerId } = getOnlyRow(
+    await transaction
+      .insert(workers)
+      .values({ authUserId })
+      .onConflictDoUpdate({ target: workers.authUserId, set: { createdAt: workers.createdAt } })
+      .returning({ workerId: workers.id }),
+  );
+  return workerId;
+}
+
+/** Ends the locked worker's session, with its sockets and its push token. */
+export async function revokeSession(unit: UnitOfWork, worker: WorkerRow): Promise<void> {
+  const [session] = await unit.transaction
+    .delete(sessions)
+    .where(eq(sessions.workerId, worker.id))
+    .returning();
+  await updateWorker(unit.transaction, worker.id, { pushToken: null, pushPlatform: null });
+  if (session !== undefined) {
+    unit.disconnectAfterCommit(session.tokenHash);
+  }
+}
+
+/** Signs in the owner of a verified `email`, creating the worker on first use. */
+export function createSession(runtime: Runtime, email: string): Promise<Session> {
+  return runUnitOfWork(runtime, async (unit) => {
+    const { transaction } = unit;
+    const worker = await lockWorkerRow(transaction, await findOrCreateWorkerId(transaction, email));
+    if (worker.isSuspended) {
+      throw new ProblemError('account_suspended', `Worker ${worker.id} is suspended`);
+    }
+    await revokeSession(unit, worker);
+
+    const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    await transaction.insert(sessions).values({
+      workerId: worker.id,
+      tokenHash: hashToken(token),
+      expiresAt: sql`${databaseTime} + make_interval(days => ${SESSION_TTL_DAYS})`,
+    });
+    return { token, worker: await getWorker(transaction, worker.id) };
+  });
+}
+
+export function signOutWorker(runtime: Runtime, workerId: string): Promise<void> {
+  return runUnitOfWork(runtime, async (unit) => {
+    const worker = await lockWorkerRow(unit.transaction, workerId);
+    await revokeSession(unit, worker);
+    if (worker.status === 'online') {
+      await updateWorker(unit.transaction, workerId, { status: 'offline' });
+    }
+  });
+}

@@ -1,0 +1,3 @@
+import { createRouter } from '../../core/router.js';
+
+export const earningsRoutes = createRouter();

@@ -1,0 +1,24 @@
+import { z } from '@hono/zod-openapi';
+
+import { extensionState } from './extensions.model.js';
+
+export const EXTENSION_STEPS_MINUTES = [15, 30, 60] as const;
+
+export const extensionSchema = z
+  .object({
+    id: z.uuid(),
+    jobId: z.uuid(),
+    minutes: z.int(),
+    charge: z.int(),
+    state: z.enum(extensionState.enumValues),
+    createdAt: z.date(),
+    expiresAt: z.date(),
+  })
+  .openapi('Extension');
+
+export const extensionOptionSchema = z
+  .object({ minutes: z.literal(EXTENSION_STEPS_MINUTES), charge: z.int(), maxSubtotal: z.int() })
+  .openapi('ExtensionOption');
+
+export type Extension = z.infer<typeof extensionSchema>;
+export type ExtensionOption = z.infer<typeof extensionOptionSchema>;

@@ -1,0 +1,132 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import { databaseTime, definePreparedQuery, type Executor } from '../../core/database.js';
+import { createNotFoundError, createValidationError, ProblemError } from '../../core/errors.js';
+import type { Coordinates } from '../../core/geo.js';
+import type { Runtime } from '../../core/runtime.js';
+import { runUnitOfWork } from '../../core/unitOfWork.js';
+import { authUsers } from '../auth/auth.model.js';
+import { isSessionValid, sessions } from '../auth/sessions.model.js';
+import { serviceCategories } from '../categories/categories.model.js';
+import { workers, type WorkerRow } from './workers.model.js';
+import { isProfileComplete, serializeWorker } from './workers.serializer.js';
+import type { ProfileUpdate, PushToken, StatusUpdate, Worker } from './workers.validation.js';
+
+const getLocationUpdateQuery = definePreparedQuery((database) =>
+  database
+    .update(workers)
+    .set({
+      lastLat: sql`${sql.placeholder('lat')}`,
+      lastLng: sql`${sql.placeholder('lng')}`,
+      lastSeenAt: databaseTime,
+    })
+    .where(eq(workers.id, sql.placeholder('workerId')))
+    .prepare('update_worker_location'),
+);
+
+export async function getWorker(executor: Executor, workerId: string): Promise<Worker> {
+  const [account] = await executor
+    .select({ worker: workers, authUser: authUsers })
+    .from(workers)
+    .innerJoin(authUsers, eq(authUsers.id, workers.authUserId))
+    .where(eq(workers.id, workerId));
+  if (account === undefined) {
+    throw createNotFoundError('Worker', workerId);
+  }
+  return serializeWorker(account);
+}
+
+export async function lockWorkerRow(transaction: Executor, workerId: string): Promise<WorkerRow> {
+  const [worker] = await transaction
+    .select()
+    .from(workers)
+    .where(eq(workers.id, workerId))
+    .for('no key update');
+  if (worker === undefined) {
+    throw createNotFoundError('Worker', workerId);
+  }
+  return worker;
+}
+
+export async function updateWorker(
+  executor: Executor,
+  workerId: string,
+  changes: Partial<WorkerRow>,
+): Promise<void> {
+  await executor.update(workers).set(changes).where(eq(workers.id, workerId));
+}
+
+export function assertWorkerNotBusy(worker: WorkerRow): void {
+  if (worker.status === 'busy') {
+    throw new ProblemError('worker_busy', `Worker ${worker.id} has an active job`);
+  }
+}
+
+export async function updateProfile(
+  { database }: Runtime,
+  workerId: string,
+  update: ProfileUpdate,
+): Promise<Worker> {
+  if (update.skills !== undefined) {
+    const knownCount = await database.$count(
+      serviceCategories,
+      inArray(serviceCategories.id, update.skills),
+    );
+    if (knownCount < update.skills.length) {
+      throw createValidationError('skills', 'Must hold only ids of existing categories');
+    }
+  }
+  if (Object.keys(update).length > 0) {
+    await updateWorker(database, workerId, update);
+  }
+  return getWorker(database, workerId);
+}
+
+export function updateStatus(
+  runtime: Runtime,
+  workerId: string,
+  { status }: StatusUpdate,
+): Promise<Worker> {
+  return runUnitOfWork(runtime, async ({ transaction }) => {
+    const worker = await lockWorkerRow(transaction, workerId);
+    assertWorkerNotBusy(worker);
+    if (status === 'online' && !isProfileComplete(worker)) {
+      throw new ProblemError('profile_incomplete', 'Going online requires a name and a skill');
+    }
+    await updateWorker(transaction, workerId, { status });
+    return getWorker(transaction, workerId);
+  });
+}
+
+export async function updateLocation(
+  { database }: Runtime,
+  workerId: string,
+  { lat, lng }: Coordinates,
+): Promise<void> {
+  await getLocationUpdateQuery(database).execute({ workerId, lat, lng });
+}
+
+export async function updatePushToken(
+  { database }: Runtime,
+  workerId: string,
+  { token, platform }: PushToken,
+): Promise<void> {
+  // The token names a phone. Its previous user's alerts must not reach the new one.
+  await database
+    .update(workers)
+    .set({ pushToken: null, pushPlatform: null })
+    .where(eq(workers.pushToken, token));
+  await updateWorker(database, workerId, { pushToken: token, pushPlatform: platform });
+}
+
+/** Ends `busy` when the worker's job ends: online if signed in, otherwise offline. */
+export async function releaseWorker(transaction: Executor, workerId: string): Promise<WorkerRow> {
+  const worker = await lockWorkerRow(transaction, workerId);
+  const sessionCount = await transaction.$count(
+    sessions,
+    and(eq(sessions.workerId, workerId), isSessionValid),
+  );
+  const status = sessionCount > 0 ? 'online' : 'offline';
+  await updateWorker(transaction, workerId, { status });
+  return { ...worker, status };
+}

@@ -1,0 +1,5 @@
+import type { Task } from './core/taskQueue.js';
+import { redispatchJobTask, resumeDispatchTask } from './modules/offers/dispatch.service.js';
+import { sendPushesTask } from './modules/push/push.service.js';
+
+export const MODULE_TASKS: Task[] = [redispatchJobTask, resumeDispatchTask, sendPushesTask];
