@@ -12,6 +12,7 @@ import type { Runtime, ServerDependencies } from './core/runtime.js';
 import { startTaskRunner } from './core/taskQueue.js';
 import { deliverWebhookTask } from './core/webhooks.js';
 import { findWorkerIdByToken } from './modules/auth/sessions.service.js';
+import { registerChatHandlers } from './modules/chat/chat.socket.js';
 import { assertSingleCurrency } from './modules/jobs/jobQueries.service.js';
 import { MODULE_TASKS } from './tasks.js';
 
@@ -46,6 +47,7 @@ export async function startServer(
     realtime: createRealtime({ httpServer, databaseUrl: config.DATABASE_URL, ...authentication }),
     workerRateLimiter: createWorkerRateLimiter(),
   };
+  runtime.realtime.onConnection((socket) => registerChatHandlers(runtime, socket));
 
   // Webhooks have their own runner, so that a hanging receiver delays no offer or timer.
   const taskRunners = [

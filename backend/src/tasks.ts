@@ -1,5 +1,15 @@
 import type { Task } from './core/taskQueue.js';
+import {
+  expireExtensionTask,
+  resumeExtensionExpiryTask,
+} from './modules/extensions/extensions.service.js';
 import { redispatchJobTask, resumeDispatchTask } from './modules/offers/dispatch.service.js';
 import { sendPushesTask } from './modules/push/push.service.js';
 
-export const MODULE_TASKS: Task[] = [redispatchJobTask, resumeDispatchTask, sendPushesTask];
+export const MODULE_TASKS: Task[] = [
+  redispatchJobTask,
+  resumeDispatchTask,
+  expireExtensionTask,
+  resumeExtensionExpiryTask,
+  sendPushesTask,
+];

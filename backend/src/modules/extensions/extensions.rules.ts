@@ -28,18 +28,24 @@ export function getExtensionOptions(prices: Prices, maxBillableMinutes: number):
   }));
 }
 
+export function getExtensionExpiryTime(extension: ExtensionRow): Date {
+  return addMinutes(extension.createdAt, EXTENSION_TTL_MINUTES);
+}
+
+export function isExtensionOverdue(extension: ExtensionRow, now: Date): boolean {
+  return extension.state === 'pending' && getExtensionExpiryTime(extension) <= now;
+}
+
 /** An overdue extension reads as rejected even before its timer has stored that. */
 export function serializeExtension(extension: ExtensionRow, now: Date): Extension {
   const { id, jobId, minutes, charge, state, createdAt } = extension;
-  const expiresAt = addMinutes(createdAt, EXTENSION_TTL_MINUTES);
-  const isOverdue = state === 'pending' && expiresAt <= now;
   return {
     id,
     jobId,
     minutes,
     charge,
-    state: isOverdue ? 'rejected' : state,
+    state: isExtensionOverdue(extension, now) ? 'rejected' : state,
     createdAt,
-    expiresAt,
+    expiresAt: getExtensionExpiryTime(extension),
   };
 }

@@ -20,5 +20,9 @@ export const extensionOptionSchema = z
   .object({ minutes: z.literal(EXTENSION_STEPS_MINUTES), charge: z.int(), maxSubtotal: z.int() })
   .openapi('ExtensionOption');
 
+export const extensionRequestSchema = z.object({ minutes: z.literal(EXTENSION_STEPS_MINUTES) });
+export const extensionDecisionSchema = z.object({ state: z.enum(['approved', 'rejected']) });
+
+export type ExtensionDecision = z.infer<typeof extensionDecisionSchema>['state'];
 export type Extension = z.infer<typeof extensionSchema>;
 export type ExtensionOption = z.infer<typeof extensionOptionSchema>;

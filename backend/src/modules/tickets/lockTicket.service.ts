@@ -3,6 +3,7 @@ import type { UnitOfWork } from '../../core/unitOfWork.js';
 import type { JobRow } from '../jobs/jobs.model.js';
 import { getAssignedWorkerId } from '../jobs/jobs.rules.js';
 import { MAX_OTP_ATTEMPTS, type OtpType } from '../jobs/otp.rules.js';
+import { publishTicket } from './ticketChanges.service.js';
 import { tickets, type TicketRow } from './tickets.model.js';
 
 export async function openLockTicket(
@@ -21,6 +22,6 @@ export async function openLockTicket(
       })
       .returning(),
   );
-  unit.emitAfterCommit(ticket.workerId, 'ticket:update', { ticketId: ticket.id });
+  await publishTicket(unit, ticket);
   return ticket;
 }

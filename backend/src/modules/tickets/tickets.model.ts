@@ -74,3 +74,4 @@ export const ticketMessages = pgTable(
 );
 
 export type TicketRow = typeof tickets.$inferSelect;
+export type TicketMessageRow = typeof ticketMessages.$inferSelect;
