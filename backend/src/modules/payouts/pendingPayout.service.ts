@@ -1,18 +1,24 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../core/database.js';
 import { invoices } from '../invoices/invoices.model.js';
 import { jobs } from '../jobs/jobs.model.js';
 import { payouts, type PayoutRow } from './payouts.model.js';
 
-/** For a query that joins invoices and jobs. An invoice outside the pending payout is paid. */
-export const invoicePayoutState = sql<PayoutRow['state']>`
-  case when exists (
-    select from ${payouts}
-    where ${payouts.workerId} = ${jobs.workerId}
-      and ${payouts.state} = 'pending'
-      and ${invoices.id} = any(${payouts.invoiceIds})
-  ) then 'pending' else 'paid' end`;
+/**
+ * An invoice outside its worker's pending payout is paid. In a list, pass `workerId` as a value:
+ * PostgreSQL then hashes the pending ids once, rather than reading the array for each row.
+ */
+export function getPayoutStateExpression(workerId: string | Column): SQL<PayoutRow['state']> {
+  return sql`
+    case when ${invoices.id} in (
+      select unnest(${payouts.invoiceIds}) from ${payouts}
+      where ${payouts.workerId} = ${workerId} and ${payouts.state} = 'pending'
+    ) then 'pending' else 'paid' end`;
+}
+
+/** For a query that joins one invoice and its job. */
+export const invoicePayoutState = getPayoutStateExpression(jobs.workerId);
 
 /** Call with the worker locked. Creates the pending payout if the worker has none. */
 export async function addToPendingPayout(
