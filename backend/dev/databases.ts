@@ -5,12 +5,20 @@ import pg from 'pg';
 import { ConfigError } from '../src/config.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/fieldhop_dev';
+const DATABASE_URL_FORMAT = 'postgres://user:password@host:5432/database';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
+function parseDevDatabaseUrl(): URL {
+  if (!/^postgres(ql)?:\/\//.test(DEV_DATABASE_URL) || !URL.canParse(DEV_DATABASE_URL)) {
+    throw new ConfigError(`DATABASE_URL must have the form ${DATABASE_URL_FORMAT}`);
+  }
+  return new URL(DEV_DATABASE_URL);
+}
+
 /** Returns the URL of another database on the server that DATABASE_URL names. */
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(DEV_DATABASE_URL);
+  const url = parseDevDatabaseUrl();
   url.pathname = databaseName;
   return url.href;
 }
@@ -34,6 +42,29 @@ export async function runAdminQuery(text: string, values: unknown[] = []): Promi
   }
 }
 
+export async function createEmptyDatabase(databaseName: string): Promise<void> {
+  await runAdminQuery(
+    `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+  );
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+}
+
+export async function createDevDatabaseIfMissing(): Promise<void> {
+  const databaseName = decodeURI(parseDevDatabaseUrl().pathname.slice(1));
+  if (databaseName === '') {
+    throw new ConfigError(`DATABASE_URL must end with a database name: ${DATABASE_URL_FORMAT}`);
+  }
+  const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [
+    databaseName,
+  ]);
+  if (rowCount === 0) {
+    await createEmptyDatabase(databaseName).catch((error: Error) => {
+      throw new ConfigError(
+        `Cannot create the database ${databaseName} that DATABASE_URL names (${error.message}).`,
+      );
+    });
+  }
 }
