@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import type { AlertPayload } from '@/types/alerts';
+import type { Coordinates } from '@/types/geo';
+
+import type { BrowserFakes } from '../../dev/browser/browserFakes';
+import type { TcpProxy } from './tcpProxy';
+
+const ONLINE_STORAGE_KEY = 'e2e.isOnline';
+
+export type App = Awaited<ReturnType<typeof createAppControls>>;
+
+export async function waitForFakes(page: Page): Promise<void> {
+  await page.waitForFunction(() => window.fieldhopFakes !== undefined);
+}
+
+/** Runs in the page before the app, and sets the tap as soon as the app creates its fakes. */
+function injectLaunchTap(alert: AlertPayload): void {
+  Object.defineProperty(window, 'fieldhopFakes', {
+    configurable: true,
+    set(fakes: BrowserFakes) {
+      fakes.notifications.setLaunchTap(alert);
+      Object.defineProperty(window, 'fieldhopFakes', { value: fakes });
+    },
+  });
+}
+
+/** Call before the page's first navigation. */
+export async function createAppControls(page: Page, backendProxy: TcpProxy) {
+  // Playwright's setOffline() also blocks a reload, whereas a phone relaunches without a signal.
+  await page.addInitScript((storageKey) => {
+    Object.defineProperty(navigator, 'onLine', {
+      get: () => localStorage.getItem(storageKey) !== 'false',
+    });
+  }, ONLINE_STORAGE_KEY);
+
+  /** Changes only what the connectivity service reports. */
+  async function reportConnectivity(isConnected: boolean): Promise<void> {
+    await page.evaluate(
+      ({ storageKey, isOnline }) => {
+        localStorage.setItem(storageKey, String(isOnline));
+        window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+      },
+      { storageKey: ONLINE_STORAGE_KEY, isOnline: isConnected },
+    );
+  }
+
+  async function relaunchApp(): Promise<void> {
+    await page.reload();
+    await waitForFakes(page);
+  }
+
+  return {
+    page,
+    reportConnectivity,
+    relaunchApp,
+    setBackendReachable: backendProxy.setForwarding,
+    async setAirplaneMode(isEnabled: boolean) {
+      backendProxy.setForwarding(!isEnabled);
+      await reportConnectivity(!isEnabled);
+    },
+    async launchFromNotification(alert: AlertPayload) {
+      const initScript = await page.addInitScript(injectLaunchTap, alert);
+      await relaunchApp();
+      await initScript.dispose();
+    },
+    setPosition: (position: Coordinates) =>
+      page.evaluate((value) => window.fieldhopFakes.location.setPosition(value), position),
+    getNotifications: () => page.evaluate(() => window.fieldhopFakes.notifications.getShown()),
+    tapNotification: (alert: AlertPayload) =>
+      page.evaluate((value) => window.fieldhopFakes.notifications.tapNotification(value), alert),
+  };
+}
