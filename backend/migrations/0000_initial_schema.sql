@@ -146,6 +146,7 @@ CREATE TABLE "jobs" (
 	"scheduled_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"est_minutes" integer NOT NULL,
 	"state" "job_state" DEFAULT 'open' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"worker_id" uuid,
 	"start_otp_hash" text NOT NULL,
 	"end_otp_hash" text NOT NULL,

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '../../core/database.js';
 import { createNotFoundError } from '../../core/errors.js';
@@ -44,8 +44,12 @@ export function lockWorkerJobRow(
   return lockJobRow(transaction, jobId, eq(jobs.workerId, workerId));
 }
 
-/** Sends the job as it now stands to its worker's socket and to the webhook receiver. */
+/** Sends the job's next version to its worker and the webhook receiver. Call with the job locked. */
 export async function publishJob(unit: UnitOfWork, jobId: string): Promise<JobDetails> {
+  await unit.transaction
+    .update(jobs)
+    .set({ version: sql`${jobs.version} + 1` })
+    .where(eq(jobs.id, jobId));
   const details = await getJobDetails(unit.transaction, jobId);
   if (details.job.workerId !== null) {
     unit.emitAfterCommit(details.job.workerId, 'job:update', serializeWorkerJob(details));

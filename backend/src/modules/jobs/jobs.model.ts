@@ -74,6 +74,8 @@ export const jobs = pgTable(
     estMinutes: integer().notNull(),
 
     state: jobState().notNull().default('open'),
+    /** Incremented each time the job is published, so that a client can drop a stale copy. */
+    version: integer().notNull().default(1),
     workerId: uuid().references(() => workers.id),
     startOtpHash: text().notNull(),
     endOtpHash: text().notNull(),

@@ -41,6 +41,7 @@ function serializeJobWithoutSite(
   const maxBillableMinutes = getMaxBillableMinutes(job.estMinutes, extensions);
   return {
     id: job.id,
+    version: job.version,
     categoryId: job.categoryId,
     category: serializeJobCategory(job),
     currency: job.currency,

@@ -17,6 +17,7 @@ import { OTP_DIGIT_COUNT, OTP_TYPES } from './otp.rules.js';
 
 const jobFields = {
   id: z.uuid(),
+  version: z.int().openapi({ description: 'Of two copies of a job, the higher version is newer' }),
   categoryId: z.uuid(),
   category: categorySchema,
   currency: z.string(),
