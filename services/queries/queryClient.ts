@@ -1,0 +1,30 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import type { Page } from '@/types/models';
+
+const STALE_TIME_MS = 30_000;
+
+/** What a query or a cache update needs. A WorkerSession is one. */
+export interface QueryContext {
+  api: ApiClient;
+  queryClient: QueryClient;
+}
+
+/** Spread into `infiniteQueryOptions`, and pass `cursor: pageParam ?? undefined`. */
+export const cursorPagination = {
+  initialPageParam: null as string | null,
+  getNextPageParam: (lastPage: Pick<Page<unknown>, 'nextCursor'>): string | null =>
+    lastPage.nextCursor,
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // A failed query is refetched on reconnect, on foreground and by Retry, not by a timer.
+      queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity },
+      // The default mode would hold an offline Accept or passcode and send it later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

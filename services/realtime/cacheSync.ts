@@ -1,0 +1,30 @@
+import { getJobQuery, storeJob } from '@/services/queries/jobQueries';
+import { storeMessage } from '@/services/queries/messageQueries';
+import { markOffersTaken, storeOffer } from '@/services/queries/offerQueries';
+import type { QueryContext } from '@/services/queries/queryClient';
+import { queryKeys } from '@/services/queries/queryKeys';
+
+import type { WorkerSocket } from './workerSocket';
+
+/** `extension:update` needs no handler: the backend sends `job:update` with it. */
+export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket): void {
+  const { queryClient } = context;
+
+  // Delivery is at most once, so anything may have changed while the socket was down.
+  socket.on('connect', () => void queryClient.invalidateQueries());
+
+  socket.on('offer:new', (offer) => storeOffer(queryClient, offer));
+  socket.on('offer:taken', ({ jobId }) => markOffersTaken(queryClient, jobId));
+  socket.on('job:update', (job) => storeJob(queryClient, job));
+  socket.on(
+    'ticket:update',
+    () => void queryClient.invalidateQueries({ queryKey: queryKeys.tickets }),
+  );
+  socket.on('chat:message', (message) => {
+    storeMessage(queryClient, message);
+    if (message.author === 'customer') {
+      // Refreshes job.unreadMessageCount.
+      void queryClient.prefetchQuery({ ...getJobQuery(context, message.jobId), staleTime: 0 });
+    }
+  });
+}

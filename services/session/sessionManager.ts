@@ -1,0 +1,106 @@
+import type { AppServices, SqlDatabase } from '@/services/appServices';
+import { storeWorker } from '@/services/queries/workerQueries';
+import {
+  claimLocalData,
+  clearLocalData,
+  openLocalDatabase,
+} from '@/services/storage/localDatabase';
+import { clearPersistedQueries } from '@/services/storage/queryPersistence';
+import type { Session } from '@/types/models';
+
+import { openWorkerSession, type SessionObserver, type WorkerSession } from './workerSession';
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'restore_failed' }
+  | { status: 'signed_out'; hasExpired: boolean }
+  | { status: 'signed_in'; session: WorkerSession };
+
+export interface SessionManager {
+  /** Returns the open session, first restoring it from the stored token if that has not happened. */
+  restoreSession(): Promise<WorkerSession | null>;
+  startSession(credentials: Session): Promise<void>;
+  /** Signs out on this phone and erases its data. The caller tells the backend first. */
+  endSession(): Promise<void>;
+  /** Releases timers and sockets, and keeps the stored data, as ending the process would. */
+  close(): void;
+}
+
+export function createSessionManager(
+  services: AppServices,
+  observer: SessionObserver,
+  onStateChange: (state: SessionState) => void,
+): SessionManager {
+  const { tokenStore, crashReporter } = services;
+  let database: SqlDatabase | undefined;
+  let currentSession: WorkerSession | null = null;
+  let restoration: Promise<void> | undefined;
+
+  async function getDatabase(): Promise<SqlDatabase> {
+    database ??= await openLocalDatabase(services);
+    return database;
+  }
+
+  function closeSession(): void {
+    currentSession?.close();
+    currentSession = null;
+  }
+
+  /** The outbox is kept, and resumes if the same worker signs in next. */
+  async function expireSession(token: string): Promise<void> {
+    if (currentSession?.token !== token) {
+      return;
+    }
+    closeSession();
+    onStateChange({ status: 'signed_out', hasExpired: true });
+    await clearPersistedQueries(await getDatabase());
+    await tokenStore.deleteToken();
+  }
+
+  async function openSession(token: string): Promise<WorkerSession> {
+    currentSession = await openWorkerSession({
+      services,
+      database: await getDatabase(),
+      token,
+      observer,
+      onUnauthorized: () => void expireSession(token).catch(crashReporter.reportError),
+    });
+    return currentSession;
+  }
+
+  async function restoreStoredSession(): Promise<void> {
+    const token = await tokenStore.getToken();
+    onStateChange(
+      token === null
+        ? { status: 'signed_out', hasExpired: false }
+        : { status: 'signed_in', session: await openSession(token) },
+    );
+  }
+
+  return {
+    async restoreSession() {
+      restoration ??= restoreStoredSession().catch((error: unknown) => {
+        // A locked keychain rejects the read. That is no sign-out, so the next call tries again.
+        restoration = undefined;
+        crashReporter.reportError(error);
+        onStateChange({ status: 'restore_failed' });
+      });
+      await restoration;
+      return currentSession;
+    },
+    async startSession({ token, worker }) {
+      await claimLocalData(await getDatabase(), worker.id);
+      await tokenStore.setToken(token);
+      const session = await openSession(token);
+      storeWorker(session.queryClient, worker);
+      onStateChange({ status: 'signed_in', session });
+    },
+    async endSession() {
+      closeSession();
+      onStateChange({ status: 'signed_out', hasExpired: false });
+      await clearLocalData(await getDatabase());
+      await tokenStore.deleteToken();
+    },
+    close: closeSession,
+  };
+}

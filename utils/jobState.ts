@@ -1,0 +1,32 @@
+import type { Job, JobTransition } from '@/types/models';
+
+/** In the order in which a job passes through them. */
+const ACTIVE_STATES: Job['state'][] = ['accepted', 'en_route', 'arrived', 'in_progress'];
+
+export function isJobActive(job: Pick<Job, 'state'>): boolean {
+  return ACTIVE_STATES.includes(job.state);
+}
+
+/** Returns the job as it will be once the backend has applied a queued `transition`. */
+export function applyTransition(job: Job, transition: JobTransition): Job {
+  if (!isJobActive(job) || job.state === 'in_progress') {
+    return job;
+  }
+  if (transition.state === 'cancelled') {
+    return {
+      ...job,
+      state: 'cancelled',
+      cancelledBy: 'worker',
+      cancelReason: transition.reason ?? null,
+      isChatOpen: false,
+      addressFull: null,
+      lat: null,
+      lng: null,
+    };
+  }
+  if (ACTIVE_STATES.indexOf(transition.state) <= ACTIVE_STATES.indexOf(job.state)) {
+    return job;
+  }
+  const arrivedAt = transition.state === 'arrived' ? (transition.occurredAt ?? null) : null;
+  return { ...job, state: transition.state, arrivedAt };
+}
