@@ -78,6 +78,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['index.ts', 'services/native/**/*.{ts,tsx}'],
     rules: { 'no-restricted-imports': ['error', { paths: packageIndexImports }] },

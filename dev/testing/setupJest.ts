@@ -14,5 +14,9 @@ jest.mock(
 // The app loads its fonts before the first screen. An icon would otherwise re-render outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US' }],
+  getCalendars: () => [{ timeZone: process.env.TZ, uses24hourClock: false }],
+}));
 
 configure({ asyncUtilTimeout: 15_000 });

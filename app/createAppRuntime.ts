@@ -1,0 +1,66 @@
+import { AppState } from 'react-native';
+
+import type { AppRuntime } from '@/hooks/useAppRuntime';
+import { createApiClient, type ApiClient } from '@/services/api/apiClient';
+import type { AppServices, Unsubscribe } from '@/services/appServices';
+import { createSessionManager } from '@/services/session/sessionManager';
+import { setConnected, useConnectivityStore } from '@/stores/connectivityStore';
+import { setSessionState } from '@/stores/sessionStore';
+
+import { sessionObserver } from './sessionObserver';
+
+const HEALTH_CHECK_INTERVAL_MS = 5000;
+
+/** After a failed request, NetInfo may report no change, so the backend is polled until it answers. */
+function watchReconnection(publicApi: ApiClient, onReconnect: () => void): Unsubscribe {
+  let healthCheckTimer: ReturnType<typeof setInterval> | undefined;
+
+  const unsubscribe = useConnectivityStore.subscribe(({ isConnected }, previousState) => {
+    if (isConnected && !previousState.isConnected) {
+      clearInterval(healthCheckTimer);
+      onReconnect();
+    } else if (!isConnected && previousState.isConnected) {
+      // The API client reports the outcome to the connectivity store.
+      healthCheckTimer = setInterval(
+        () => void Promise.allSettled([publicApi.GET('/api/health')]),
+        HEALTH_CHECK_INTERVAL_MS,
+      );
+    }
+  });
+
+  return () => {
+    unsubscribe();
+    clearInterval(healthCheckTimer);
+  };
+}
+
+/** Call once, while the entry module loads. */
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const publicApi = createApiClient({ apiUrl: services.apiUrl, networkObserver: sessionObserver });
+  const sessionManager = createSessionManager(services, sessionObserver, setSessionState);
+
+  function synchronizeSession(): void {
+    void sessionManager.restoreSession().then((session) => session?.synchronize());
+  }
+
+  const stopWatchingReconnection = watchReconnection(publicApi, synchronizeSession);
+  const stopWatchingNetwork = services.connectivity.onChange(setConnected);
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      synchronizeSession();
+    }
+  });
+  void sessionManager.restoreSession();
+
+  return {
+    services,
+    publicApi,
+    sessionManager,
+    close() {
+      stopWatchingReconnection();
+      stopWatchingNetwork();
+      appStateSubscription.remove();
+      sessionManager.close();
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+
+export function ProfileSetupScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="ProfileSetup" />}>{null}</Screen>;
+}

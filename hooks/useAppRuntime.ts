@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import type { AppServices } from '@/services/appServices';
+import type { SessionManager } from '@/services/session/sessionManager';
+
+/** What lives as long as the process, signed in or not. */
+export interface AppRuntime {
+  services: AppServices;
+  /** For the routes that need no session token. */
+  publicApi: ApiClient;
+  sessionManager: SessionManager;
+  close(): void;
+}
+
+export const AppRuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useAppRuntime(): AppRuntime {
+  const runtime = useContext(AppRuntimeContext);
+  if (runtime === null) {
+    throw new Error('useAppRuntime requires an AppRuntimeContext provider');
+  }
+  return runtime;
+}
+
+export function useServices(): AppServices {
+  return useAppRuntime().services;
+}
