@@ -4,6 +4,12 @@ import { extensionState } from './extensions.model.js';
 
 export const EXTENSION_STEPS_MINUTES = [15, 30, 60] as const;
 
+// The OpenAPI generator keeps only the first value of a multi-value literal.
+const minutesSchema = z.union(
+  EXTENSION_STEPS_MINUTES.map((minutes) => z.literal(minutes)),
+  `Must be one of ${EXTENSION_STEPS_MINUTES.join(', ')}`,
+);
+
 export const extensionSchema = z
   .object({
     id: z.uuid(),
@@ -17,10 +23,10 @@ export const extensionSchema = z
   .openapi('Extension');
 
 export const extensionOptionSchema = z
-  .object({ minutes: z.literal(EXTENSION_STEPS_MINUTES), charge: z.int(), maxSubtotal: z.int() })
+  .object({ minutes: minutesSchema, charge: z.int(), maxSubtotal: z.int() })
   .openapi('ExtensionOption');
 
-export const extensionRequestSchema = z.object({ minutes: z.literal(EXTENSION_STEPS_MINUTES) });
+export const extensionRequestSchema = z.object({ minutes: minutesSchema });
 export const extensionDecisionSchema = z.object({ state: z.enum(['approved', 'rejected']) });
 
 export type ExtensionDecision = z.infer<typeof extensionDecisionSchema>['state'];
