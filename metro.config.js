@@ -6,4 +6,4 @@ const { parseApiUrl } = require('./utils/parseApiUrl');
 if (process.env.NODE_ENV === 'production') parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 // Expo's default config, plus the debug id that links a bundle to its source map.
-module.exports = getSentryExpoConfig(__dirname);
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  input: { ...typography.title, color: textColors.default },
+  input: { ...typography.title, padding: spacing.sm, color: textColors.default },
 });

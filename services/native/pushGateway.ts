@@ -1,8 +1,12 @@
 import * as Notifications from 'expo-notifications';
+import createClient from 'openapi-fetch';
 
 import type { PushGateway } from '@/services/appServices';
+import type { paths } from '@/types/api';
 
 import { getNotificationAlert, getNotificationSource } from './notificationPayload';
+
+const UPLOAD_TIMEOUT_MS = 15_000;
 
 interface PushGatewayOptions {
   apiUrl: string;
@@ -15,15 +19,16 @@ export function createPushGateway({
   isRelayEnabled,
   reportError,
 }: PushGatewayOptions): PushGateway {
+  const client = createClient<paths>({ baseUrl: apiUrl });
   let sessionToken: string | null = null;
   let rotationSubscription: Notifications.EventSubscription | undefined;
 
   async function uploadDeviceToken(deviceToken: Notifications.DevicePushToken): Promise<void> {
     if (!sessionToken) return;
-    const response = await fetch(`${apiUrl}/api/me/push-token`, {
-      method: 'PUT',
-      headers: { Authorization: `Bearer ${sessionToken}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify({ token: deviceToken.data, platform: deviceToken.type }),
+    const { response } = await client.PUT('/api/me/push-token', {
+      headers: { Authorization: `Bearer ${sessionToken}` },
+      body: { token: deviceToken.data, platform: deviceToken.type === 'ios' ? 'ios' : 'android' },
+      signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
     });
     if (!response.ok) throw new Error(`PUT /api/me/push-token returned status ${response.status}`);
   }
