@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/types/geo';
 import type { Job, JobTransition } from '@/types/models';
 
 /** In the order in which a job passes through them. */
@@ -5,6 +6,17 @@ const ACTIVE_STATES: Job['state'][] = ['accepted', 'en_route', 'arrived', 'in_pr
 
 export function isJobActive(job: Pick<Job, 'state'>): boolean {
   return ACTIVE_STATES.includes(job.state);
+}
+
+export type RunningJob = Job & { state: 'in_progress'; startedAt: string };
+
+export function isJobRunning(job: Job): job is RunningJob {
+  return job.state === 'in_progress' && job.startedAt !== null;
+}
+
+/** Returns null once the job has ended and its site is masked. */
+export function getJobSite({ lat, lng }: Job): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 /** Returns the job as it will be once the backend has applied a queued `transition`. */
@@ -29,4 +41,14 @@ export function applyTransition(job: Job, transition: JobTransition): Job {
   }
   const arrivedAt = transition.state === 'arrived' ? (transition.occurredAt ?? null) : null;
   return { ...job, state: transition.state, arrivedAt };
+}
+
+/** Returns the transitions to queue for `transition`: none for a repeat, two for a skipped step. */
+export function getRequiredTransitions(job: Job, transition: JobTransition): JobTransition[] {
+  if (applyTransition(job, transition).state === job.state) {
+    return [];
+  }
+  return job.state === 'accepted' && transition.state === 'arrived'
+    ? [{ state: 'en_route', occurredAt: transition.occurredAt }, transition]
+    : [transition];
 }

@@ -60,6 +60,23 @@ export function storeJob(queryClient: QueryClient, receivedJob: ApiSchemas['Job'
   return job;
 }
 
+/** Stores the part of a job that a reply holds, without waiting for the whole job. */
+export function patchCachedJob(
+  queryClient: QueryClient,
+  jobId: string,
+  getChanges: (job: Job) => Partial<Job>,
+): void {
+  for (const queryKey of [[...queryKeys.jobs, jobId], queryKeys.currentJob]) {
+    queryClient.setQueryData<Job | null>(queryKey, (job) =>
+      job?.id === jobId ? { ...job, ...getChanges(job) } : undefined,
+    );
+  }
+}
+
+export function invalidateJob(queryClient: QueryClient, jobId: string): void {
+  void queryClient.invalidateQueries({ queryKey: [...queryKeys.jobs, jobId] });
+}
+
 export async function fetchJob({ api, queryClient }: QueryContext, jobId: string): Promise<Job> {
   const job = await unwrapResult(api.GET('/api/jobs/{id}', { params: { path: { id: jobId } } }));
   return storeJob(queryClient, job);
@@ -93,6 +110,10 @@ export function getCurrentJobQuery(context: QueryContext): UseQueryOptions<Job |
   return { queryKey: queryKeys.currentJob, queryFn: () => fetchCurrentJob(context) };
 }
 
+/** A job whose cancellation is still queued stays current, because the backend may refuse it. */
 export function dismissCurrentJob(queryClient: QueryClient): void {
-  queryClient.setQueryData(queryKeys.currentJob, null);
+  const currentJob = getCachedCurrentJob(queryClient);
+  if (currentJob !== null && !isJobActive(currentJob)) {
+    queryClient.setQueryData(queryKeys.currentJob, null);
+  }
 }
