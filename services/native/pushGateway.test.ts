@@ -11,6 +11,9 @@ jest.mock('expo-notifications', () => ({
   addPushTokenListener: jest.fn(),
   addNotificationReceivedListener: jest.fn(),
 }));
+// Each upload starts a timeout, which would keep Jest running.
+jest.useFakeTimers({ advanceTimers: true });
+
 const fetchMock = jest.fn();
 const platform = Platform.OS === 'ios' ? 'ios' : 'android';
 
