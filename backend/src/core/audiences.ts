@@ -18,7 +18,7 @@ interface Audience<Env extends AppEnv> extends AudienceMetadata {
   middleware: [MiddlewareHandler<Env>, MiddlewareHandler<Env>];
 }
 
-function getBearerToken(request: HonoRequest): string {
+export function getBearerToken(request: HonoRequest): string {
   const token = request.header('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   if (token === undefined) {
     throw new ProblemError('unauthorized', 'The Authorization header must hold a Bearer token');

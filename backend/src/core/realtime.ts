@@ -55,6 +55,15 @@ function getSessionRoom(tokenHash: string): string {
   return `session:${tokenHash}`;
 }
 
+async function joinRooms(socket: WorkerSocket, options: RealtimeOptions): Promise<void> {
+  await socket.join([getWorkerRoom(socket.data.workerId), getSessionRoom(socket.data.tokenHash)]);
+  // A revocation between authentication and the join found the session's room empty.
+  const workerId = await options.findWorkerIdByToken(String(socket.handshake.auth.token));
+  if (workerId === undefined) {
+    socket.disconnect(true);
+  }
+}
+
 export function createRealtime(options: RealtimeOptions): Realtime {
   const pool = createAdapterPool(options.databaseUrl);
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>(
@@ -90,7 +99,11 @@ export function createRealtime(options: RealtimeOptions): Realtime {
     );
   });
   io.on('connection', (socket) => {
-    void socket.join([getWorkerRoom(socket.data.workerId), getSessionRoom(socket.data.tokenHash)]);
+    joinRooms(socket, options).catch((error: unknown) => {
+      logError('Socket session check failed', error);
+      // Unlike disconnect(), closing the transport lets the client reconnect.
+      socket.conn.close();
+    });
   });
 
   return {

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Context } from 'hono';
 
-import { publicAudience, workerAudience } from '../../core/audiences.js';
+import { getBearerToken, publicAudience, workerAudience } from '../../core/audiences.js';
 import { problemResponse } from '../../core/errorHandler.js';
 import {
   createRouter,
@@ -70,7 +70,7 @@ authRoutes.openapi(
     responses: { 204: { description: 'Signed out' }, default: problemResponse },
   }),
   async (context) => {
-    await signOutWorker(context.env.runtime, context.get('workerId'));
+    await signOutWorker(context.env.runtime, context.get('workerId'), getBearerToken(context.req));
     return context.body(null, 204);
   },
 );

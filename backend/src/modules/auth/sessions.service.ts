@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import {
   databaseTime,
@@ -14,7 +14,12 @@ import type { Runtime } from '../../core/runtime.js';
 import { hashToken } from '../../core/secrets.js';
 import { runUnitOfWork, type UnitOfWork } from '../../core/unitOfWork.js';
 import { workers, type WorkerRow } from '../workers/workers.model.js';
-import { getWorker, lockWorkerRow, updateWorker } from '../workers/workers.service.js';
+import {
+  getWorker,
+  lockSignedInWorkerRow,
+  lockWorkerRow,
+  updateWorker,
+} from '../workers/workers.service.js';
 import { authUsers } from './auth.model.js';
 import type { Session } from './auth.validation.js';
 import { isSessionValid, sessions } from './sessions.model.js';
@@ -89,12 +94,35 @@ export function createSession(runtime: Runtime, email: string): Promise<Session>
   });
 }
 
-export function signOutWorker(runtime: Runtime, workerId: string): Promise<void> {
+/** A busy worker stays busy, and goes offline when the job ends. */
+async function signOutLockedWorker(unit: UnitOfWork, worker: WorkerRow): Promise<void> {
+  await revokeSession(unit, worker);
+  if (worker.status === 'online') {
+    await updateWorker(unit.transaction, worker.id, { status: 'offline' });
+  }
+}
+
+export function signOutWorker(
+  runtime: Runtime,
+  workerId: string,
+  sessionToken: string,
+): Promise<void> {
   return runUnitOfWork(runtime, async (unit) => {
-    const worker = await lockWorkerRow(unit.transaction, workerId);
-    await revokeSession(unit, worker);
-    if (worker.status === 'online') {
-      await updateWorker(unit.transaction, workerId, { status: 'offline' });
-    }
+    const worker = await lockSignedInWorkerRow(unit.transaction, workerId, sessionToken);
+    await signOutLockedWorker(unit, worker);
   });
+}
+
+/** Requests check the expiry themselves. This ends the socket, push token and online status. */
+export async function signOutExpiredSessions(runtime: Runtime): Promise<void> {
+  const expiredSessions = await runtime.database.select().from(sessions).where(not(isSessionValid));
+  for (const { workerId, tokenHash } of expiredSessions) {
+    await runUnitOfWork(runtime, async (unit) => {
+      const worker = await lockWorkerRow(unit.transaction, workerId);
+      // The worker may have signed in again since the select.
+      if ((await unit.transaction.$count(sessions, eq(sessions.tokenHash, tokenHash))) > 0) {
+        await signOutLockedWorker(unit, worker);
+      }
+    });
+  }
 }

@@ -9,7 +9,11 @@ import { getJobDetails } from '../jobs/jobQueries.service.js';
 import { getEffectiveJobState } from '../jobs/jobs.rules.js';
 import { serializeWorkerJob } from '../jobs/jobs.serializer.js';
 import type { WorkerJob } from '../jobs/jobs.validation.js';
-import { assertWorkerNotBusy, lockWorkerRow, updateWorker } from '../workers/workers.service.js';
+import {
+  assertWorkerNotBusy,
+  lockSignedInWorkerRow,
+  updateWorker,
+} from '../workers/workers.service.js';
 import { offers } from './offers.model.js';
 import { getEffectiveResponse } from './offers.serializer.js';
 import { lockOfferJobRow, withdrawOffers } from './offers.service.js';
@@ -35,7 +39,7 @@ export function acceptOffer(
     if (response !== 'pending') {
       throw new ProblemError('offer_expired', `Cannot accept while offer.response is ${response}`);
     }
-    assertWorkerNotBusy(await lockWorkerRow(transaction, workerId));
+    assertWorkerNotBusy(await lockSignedInWorkerRow(transaction, workerId));
 
     await updateWorker(transaction, workerId, { status: 'busy' });
     await transaction.update(offers).set({ response: 'accepted' }).where(eq(offers.id, offerId));

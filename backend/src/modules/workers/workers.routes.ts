@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 
-import { workerAudience } from '../../core/audiences.js';
+import { getBearerToken, workerAudience } from '../../core/audiences.js';
 import { problemResponse } from '../../core/errorHandler.js';
 import { createRouter, defineJsonBody, defineJsonResponse } from '../../core/router.js';
 import { coordinatesSchema } from '../../core/validation.js';
@@ -95,7 +95,9 @@ workerRoutes.openapi(
     responses: { 204: { description: 'Stored' }, default: problemResponse },
   }),
   async (context) => {
-    await updatePushToken(context.env.runtime, context.get('workerId'), context.req.valid('json'));
+    const pushToken = context.req.valid('json');
+    const sessionToken = getBearerToken(context.req);
+    await updatePushToken(context.env.runtime, context.get('workerId'), pushToken, sessionToken);
     return context.body(null, 204);
   },
 );

@@ -1,9 +1,10 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 
 import { databaseTime, definePreparedQuery, type Executor } from '../../core/database.js';
 import { createNotFoundError, createValidationError, ProblemError } from '../../core/errors.js';
 import type { Coordinates } from '../../core/geo.js';
 import type { Runtime } from '../../core/runtime.js';
+import { hashToken } from '../../core/secrets.js';
 import { runUnitOfWork } from '../../core/unitOfWork.js';
 import { authUsers } from '../auth/auth.model.js';
 import { isSessionValid, sessions } from '../auth/sessions.model.js';
@@ -20,7 +21,8 @@ const getLocationUpdateQuery = definePreparedQuery((database) =>
       lastLng: sql`${sql.placeholder('lng')}`,
       lastSeenAt: databaseTime,
     })
-    .where(eq(workers.id, sql.placeholder('workerId')))
+    // An upload in flight during an account deletion must not store a position again.
+    .where(and(eq(workers.id, sql.placeholder('workerId')), isNotNull(workers.authUserId)))
     .prepare('update_worker_location'),
 );
 
@@ -48,6 +50,33 @@ export async function lockWorkerRow(transaction: Executor, workerId: string): Pr
   return worker;
 }
 
+async function hasValidSession(
+  executor: Executor,
+  workerId: string,
+  sessionToken?: string,
+): Promise<boolean> {
+  const tokenFilter =
+    sessionToken === undefined ? undefined : eq(sessions.tokenHash, hashToken(sessionToken));
+  const sessionFilter = and(eq(sessions.workerId, workerId), isSessionValid, tokenFilter);
+  return (await executor.$count(sessions, sessionFilter)) > 0;
+}
+
+/**
+ * Rejects a request whose session ended after its authentication, by sign-out, suspension or
+ * deletion. Pass `sessionToken` where the request must not affect a newer session either.
+ */
+export async function lockSignedInWorkerRow(
+  transaction: Executor,
+  workerId: string,
+  sessionToken?: string,
+): Promise<WorkerRow> {
+  const worker = await lockWorkerRow(transaction, workerId);
+  if (!(await hasValidSession(transaction, workerId, sessionToken))) {
+    throw new ProblemError('unauthorized', 'The session ended during the request');
+  }
+  return worker;
+}
+
 export async function updateWorker(
   executor: Executor,
   workerId: string,
@@ -63,12 +92,12 @@ export function assertWorkerNotBusy(worker: WorkerRow): void {
 }
 
 export async function updateProfile(
-  { database }: Runtime,
+  runtime: Runtime,
   workerId: string,
   update: ProfileUpdate,
 ): Promise<Worker> {
   if (update.skills !== undefined) {
-    const knownCount = await database.$count(
+    const knownCount = await runtime.database.$count(
       serviceCategories,
       inArray(serviceCategories.id, update.skills),
     );
@@ -76,10 +105,13 @@ export async function updateProfile(
       throw createValidationError('skills', 'Must hold only ids of existing categories');
     }
   }
-  if (Object.keys(update).length > 0) {
-    await updateWorker(database, workerId, update);
-  }
-  return getWorker(database, workerId);
+  return runUnitOfWork(runtime, async ({ transaction }) => {
+    await lockSignedInWorkerRow(transaction, workerId);
+    if (Object.keys(update).length > 0) {
+      await updateWorker(transaction, workerId, update);
+    }
+    return getWorker(transaction, workerId);
+  });
 }
 
 export function updateStatus(
@@ -88,7 +120,7 @@ export function updateStatus(
   { status }: StatusUpdate,
 ): Promise<Worker> {
   return runUnitOfWork(runtime, async ({ transaction }) => {
-    const worker = await lockWorkerRow(transaction, workerId);
+    const worker = await lockSignedInWorkerRow(transaction, workerId);
     assertWorkerNotBusy(worker);
     if (status === 'online' && !isProfileComplete(worker)) {
       throw new ProblemError('profile_incomplete', 'Going online requires a name and a skill');
@@ -107,26 +139,27 @@ export async function updateLocation(
 }
 
 export async function updatePushToken(
-  { database }: Runtime,
+  runtime: Runtime,
   workerId: string,
   { token, platform }: PushToken,
+  sessionToken: string,
 ): Promise<void> {
   // The token names a phone. Its previous user's alerts must not reach the new one.
-  await database
+  // Outside the transaction, because locking two workers in either order can deadlock.
+  await runtime.database
     .update(workers)
     .set({ pushToken: null, pushPlatform: null })
-    .where(eq(workers.pushToken, token));
-  await updateWorker(database, workerId, { pushToken: token, pushPlatform: platform });
+    .where(and(eq(workers.pushToken, token), ne(workers.id, workerId)));
+  await runUnitOfWork(runtime, async ({ transaction }) => {
+    await lockSignedInWorkerRow(transaction, workerId, sessionToken);
+    await updateWorker(transaction, workerId, { pushToken: token, pushPlatform: platform });
+  });
 }
 
 /** Ends `busy` when the worker's job ends: online if signed in, otherwise offline. */
 export async function releaseWorker(transaction: Executor, workerId: string): Promise<WorkerRow> {
   const worker = await lockWorkerRow(transaction, workerId);
-  const sessionCount = await transaction.$count(
-    sessions,
-    and(eq(sessions.workerId, workerId), isSessionValid),
-  );
-  const status = sessionCount > 0 ? 'online' : 'offline';
+  const status = (await hasValidSession(transaction, workerId)) ? 'online' : 'offline';
   await updateWorker(transaction, workerId, { status });
   return { ...worker, status };
 }
