@@ -13,10 +13,18 @@ import { jobs, type JobRow } from '../jobs/jobs.model.js';
 import { addToPendingPayout, invoicePayoutState } from '../payouts/pendingPayout.service.js';
 import type { WorkerRow } from '../workers/workers.model.js';
 import { calculateTimeCharge, type Charge } from './billing.js';
-import { invoiceCounters, invoices, type InvoiceLine } from './invoices.model.js';
+import { invoiceCounters, invoices, type InvoiceLine, type InvoiceRow } from './invoices.model.js';
 import type { Invoice } from './invoices.validation.js';
 
 const INVOICE_NUMBER_DIGIT_COUNT = 6;
+
+interface NewInvoice {
+  id: string;
+  job: JobRow;
+  worker: WorkerRow;
+  charge: Charge;
+  issuedAt: Date;
+}
 
 function createInvoiceLines(job: JobRow, billedMinutes: number): InvoiceLine[] {
   return [
@@ -30,7 +38,6 @@ function createInvoiceLines(job: JobRow, billedMinutes: number): InvoiceLine[] {
   ];
 }
 
-/** Locks the year's counter until commit, so call it late in the transaction. */
 async function allocateInvoiceNumber(transaction: Executor, year: number): Promise<string> {
   const { lastNumber } = getOnlyRow(
     await transaction
@@ -45,25 +52,14 @@ async function allocateInvoiceNumber(transaction: Executor, year: number): Promi
   return `INV-${year}-${String(lastNumber).padStart(INVOICE_NUMBER_DIGIT_COUNT, '0')}`;
 }
 
-/** Call with the job and the worker locked. */
-export async function issueInvoice(
-  unit: UnitOfWork,
-  job: JobRow,
-  worker: WorkerRow,
-  charge: Charge,
-): Promise<void> {
-  const { transaction, config } = unit;
-  const invoiceId = randomUUID();
-  await addToPendingPayout(transaction, {
-    workerId: worker.id,
-    invoiceIds: [invoiceId],
-    amount: charge.subtotal,
-  });
-
-  const issuedAt = await getDatabaseTime(transaction);
+/** Stores the invoice under the next number of the year that holds `issuedAt`. */
+export async function insertInvoice(
+  { transaction, config }: UnitOfWork,
+  { id, job, worker, charge, issuedAt }: NewInvoice,
+): Promise<InvoiceRow> {
   const year = new TZDate(issuedAt, config.BUSINESS_TIME_ZONE).getFullYear();
   const invoice = {
-    id: invoiceId,
+    id,
     jobId: job.id,
     number: await allocateInvoiceNumber(transaction, year),
     lines: createInvoiceLines(job, charge.billedMinutes),
@@ -75,6 +71,28 @@ export async function issueInvoice(
     issuedAt,
   };
   await transaction.insert(invoices).values(invoice);
+  return invoice;
+}
+
+/** Call last, with the job and the worker locked: it blocks other completions until commit. */
+export async function issueInvoice(
+  unit: UnitOfWork,
+  job: JobRow,
+  worker: WorkerRow,
+  charge: Charge,
+): Promise<void> {
+  const { transaction } = unit;
+  const id = randomUUID();
+  await addToPendingPayout(transaction, {
+    workerId: worker.id,
+    invoiceIds: [id],
+    amount: charge.subtotal,
+  });
+
+  // Keeps issuedAt in number order. The counter's row lock cannot, as issuedAt selects that row.
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('invoice_counters'))`);
+  const issuedAt = await getDatabaseTime(transaction);
+  const invoice = await insertInvoice(unit, { id, job, worker, charge, issuedAt });
   await enqueueWebhook(unit, 'invoice.issued', {
     ...invoice,
     payoutState: 'pending',
