@@ -39,8 +39,23 @@ export const coordinatesSchema = z
   .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
   .openapi('Coordinates');
 
-export const timestampInputSchema = z.iso
-  .datetime({ offset: true })
+/** Rewrites a space separator, and offsets such as +0530 or +05, in the form that zod accepts. */
+function normalizeTimestamp(timestamp: string): string {
+  return timestamp
+    .replace(' ', 'T')
+    .replace(/([+-]\d{2})(\d{2})$/, '$1:$2')
+    .replace(/([+-]\d{2})$/, '$1:00');
+}
+
+export const timestampInputSchema = z
+  .string()
+  .overwrite(normalizeTimestamp)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'Must be an ISO 8601 timestamp with an offset, such as 2030-05-01T09:00:00Z',
+    }),
+  )
   .transform((timestamp) => new Date(timestamp))
   .refine(
     (date) => date >= EARLIEST_TIMESTAMP && date < LATEST_TIMESTAMP,

@@ -56,7 +56,7 @@ export async function cancelJob(
   return changeJob(
     unit,
     job.id,
-    { state: 'cancelled', cancelReason: cause.reason, cancelledBy: cause.actor },
+    { state: 'cancelled', lockedAt: null, cancelReason: cause.reason, cancelledBy: cause.actor },
     { type: 'cancelled', ...cause },
   );
 }

@@ -77,10 +77,12 @@ export async function verifyOtp(
 ): Promise<WorkerJob> {
   const result = await runUnitOfWork(runtime, async (unit) => {
     const job = await lockWorkerJobRow(unit.transaction, workerId, jobId);
-    if (job.lockedAt !== null && ACTIVE_STATES.includes(job.state)) {
+    if (job.lockedAt !== null) {
       throw createLockedError(job);
     }
     const isCorrect = isCorrectOtp(unit.config, job, otpType, code);
+    // Only a used passcode is confirmed without costing an attempt. One that is not yet due gets
+    // the same refusal whether it is correct or wrong.
     if (isCorrect && isOtpSpent(job, otpType)) {
       return getJobDetails(unit.transaction, jobId);
     }
