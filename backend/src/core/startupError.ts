@@ -5,7 +5,9 @@ export function exitOnStartupError(error: unknown): never {
   if (error instanceof ConfigError) {
     console.error(error.message);
   } else {
-    console.error('Startup failed. Check DATABASE_URL, and that `npm run db:migrate` has run.');
+    console.error(
+      'Startup failed. Check DATABASE_URL, HOST and PORT, and that `npm run db:migrate` has run.',
+    );
     console.error(error);
   }
   process.exit(1);
