@@ -1,8 +1,10 @@
 import type { Coordinates } from '@/types/geo';
 import type { Job, JobTransition } from '@/types/models';
 
+export const MAX_PASSCODE_ATTEMPTS = 5;
+
 /** In the order in which a job passes through them. */
-const ACTIVE_STATES: Job['state'][] = ['accepted', 'en_route', 'arrived', 'in_progress'];
+export const ACTIVE_STATES: Job['state'][] = ['accepted', 'en_route', 'arrived', 'in_progress'];
 
 export function isJobActive(job: Pick<Job, 'state'>): boolean {
   return ACTIVE_STATES.includes(job.state);
@@ -14,9 +16,20 @@ export function isJobRunning(job: Job): job is RunningJob {
   return job.state === 'in_progress' && job.startedAt !== null;
 }
 
-/** Returns null once the job has ended and its site is masked. */
-export function getJobSite({ lat, lng }: Job): Coordinates | null {
-  return lat === null || lng === null ? null : { lat, lng };
+export type RoutableJob = Job & Coordinates;
+
+export function canShowRoute(job: Job): job is RoutableJob {
+  return job.lat !== null && job.lng !== null && job.startedAt === null && job.lockedAt === null;
+}
+
+export type OtpType = 'start' | 'end';
+
+/** Returns the passcode that moves the job to its next state, if one does. */
+export function getDueOtpType({ state }: Job): OtpType | null {
+  if (state === 'arrived') {
+    return 'start';
+  }
+  return state === 'in_progress' ? 'end' : null;
 }
 
 /** Returns the job as it will be once the backend has applied a queued `transition`. */

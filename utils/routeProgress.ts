@@ -4,8 +4,9 @@ import { minutesInHour } from 'date-fns/constants';
 import type { Coordinates } from '@/types/geo';
 import type { Route } from '@/types/models';
 
+import { METERS_PER_KILOMETER } from './measurements';
+
 const OFF_ROUTE_METERS = 50;
-const METERS_PER_KILOMETER = 1000;
 
 type Point = [lng: number, lat: number];
 

@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ExtendTimeView } from '@/components/extensions/ExtendTimeView';
+import { JobStepFallback } from '@/components/jobs/JobStepFallback';
+import { useJob } from '@/hooks/jobs/useJob';
+import { useOpenJobTab } from '@/hooks/jobs/useOpenJobTab';
+import type { ScreenProps } from '@/types/navigation';
+import { isJobRunning } from '@/utils/jobState';
 
-export function ExtendTimeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="ExtendTime" />}>{null}</Screen>;
+export function ExtendTimeScreen({ route }: ScreenProps<'ExtendTime'>): ReactElement {
+  const jobQuery = useJob(route.params.jobId);
+  const openJobTab = useOpenJobTab();
+  const job = jobQuery.data;
+
+  return job && isJobRunning(job) ? (
+    <ExtendTimeView job={job} />
+  ) : (
+    <JobStepFallback title="Extend time" jobQuery={jobQuery} onRedirect={openJobTab} />
+  );
 }

@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { JobStepFallback } from '@/components/jobs/JobStepFallback';
+import { RouteView } from '@/components/route/RouteView';
+import { useJob } from '@/hooks/jobs/useJob';
+import { useOpenJobTab } from '@/hooks/jobs/useOpenJobTab';
+import type { ScreenProps } from '@/types/navigation';
+import { canShowRoute } from '@/utils/jobState';
 
-export function RouteScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Route" />}>{null}</Screen>;
+export function RouteScreen({ route }: ScreenProps<'Route'>): ReactElement {
+  const jobQuery = useJob(route.params.jobId);
+  const openJobTab = useOpenJobTab();
+  const job = jobQuery.data;
+
+  return job && canShowRoute(job) ? (
+    <RouteView job={job} />
+  ) : (
+    <JobStepFallback title="Route" jobQuery={jobQuery} onRedirect={openJobTab} />
+  );
 }

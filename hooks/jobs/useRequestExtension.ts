@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '@/hooks/useSession';
 import { unwrapResult } from '@/services/api/apiClient';
-import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
+import { playSuccessHaptic } from '@/services/haptics';
 import { invalidateJob, patchCachedJob } from '@/services/queries/jobQueries';
 import type { Extension, ExtensionOption } from '@/types/models';
 
@@ -28,9 +28,7 @@ export function useRequestExtension(
           : { extensions: [extension, ...extensions] },
       );
     },
-    onError() {
-      playErrorHaptic();
-      invalidateJob(queryClient, jobId);
-    },
+    // The request may exist although its reply was lost.
+    onError: () => invalidateJob(queryClient, jobId),
   });
 }

@@ -5,9 +5,7 @@ import { unwrapResult } from '@/services/api/apiClient';
 import { ApiError, hasErrorCode } from '@/services/api/apiError';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
 import { invalidateJob, patchCachedJob, storeJob } from '@/services/queries/jobQueries';
-import type { WorkerStackParamList } from '@/types/navigation';
-
-export type OtpType = WorkerStackParamList['Passcode']['otpType'];
+import type { OtpType } from '@/utils/jobState';
 
 export function useVerifyPasscode(
   jobId: string,

@@ -1,0 +1,37 @@
+import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
+
+import { DEVICE_LOCALE } from './locale';
+
+export const METERS_PER_KILOMETER = 1000;
+const METER_ROUNDING_STEP = 10;
+
+const kilometerFormatter = new Intl.NumberFormat(DEVICE_LOCALE, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+/** "350 m", "3.6 km". */
+export function formatDistance(meters: number): string {
+  const roundedMeters = Math.round(meters / METER_ROUNDING_STEP) * METER_ROUNDING_STEP;
+  return roundedMeters < METERS_PER_KILOMETER
+    ? `${roundedMeters} m`
+    : `${kilometerFormatter.format(meters / METERS_PER_KILOMETER)} km`;
+}
+
+/** "48 min", "2 h", "1 h 10 min". */
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "9 min 12 s", "45 s". */
+export function formatCountdown(remainingMs: number): string {
+  const totalSeconds = Math.ceil(remainingMs / millisecondsInSecond);
+  const minutes = Math.floor(totalSeconds / secondsInMinute);
+  const seconds = totalSeconds % secondsInMinute;
+  return minutes === 0 ? `${seconds} s` : `${minutes} min ${seconds} s`;
+}
