@@ -22,3 +22,8 @@ export function useWorker(): Worker {
   }
   return worker;
 }
+
+/** The last status that the backend reported, without queued changes. */
+export function useServerStatus(): Worker['status'] | undefined {
+  return useQuery(getWorkerQuery(useSession())).data?.status;
+}

@@ -1,0 +1,11 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useAppRuntime } from '@/hooks/useAppRuntime';
+import { unwrapResult } from '@/services/api/apiClient';
+
+export function useRequestSignInCode(): UseMutationResult<unknown, Error, string> {
+  const { publicApi } = useAppRuntime();
+  return useMutation({
+    mutationFn: (email) => unwrapResult(publicApi.POST('/api/auth/codes', { body: { email } })),
+  });
+}
