@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useUpdateProfile } from '@/hooks/worker/useUpdateProfile';
+import { showErrorToast } from '@/stores/toastStore';
+
+export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const update = useUpdateProfile();
+  const pendingValue = update.isPending ? update.variables.isAlertingEnabled : undefined;
+  const value = pendingValue ?? isEnabled;
+
+  function saveSetting(isAlertingEnabled: boolean): void {
+    update.mutate(
+      { isAlertingEnabled },
+      { onError: (error) => showErrorToast(error, 'change notifications') },
+    );
+  }
+
+  return (
+    <SwitchRow
+      icon="notifications"
+      title="Notifications"
+      subtitle={value ? 'New offers and messages' : 'Offers still appear on Home'}
+      value={value}
+      disabled={update.isPending}
+      onValueChange={saveSetting}
+    />
+  );
+}
