@@ -7,6 +7,7 @@ type Instant = string | number | Date;
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
+  hour: { hour: 'numeric' },
   weekday: { weekday: 'short' },
   fullWeekday: { weekday: 'long' },
   monthDay: { month: 'short', day: 'numeric' },

@@ -22,8 +22,8 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>): Re
   const invoiceQuery = useInvoice(jobId);
   const jobQuery = useJob(jobId);
   const shareMutation = useShareInvoice();
-  useRefetchOnFocus(queryKeys.invoices);
-  useRefetchOnFocus(queryKeys.jobs);
+  const refetchInvoices = useRefetchOnFocus(queryKeys.invoices);
+  const refetchJobs = useRefetchOnFocus(queryKeys.jobs);
 
   const invoice = invoiceQuery.data;
   const job = jobQuery.data;
@@ -48,7 +48,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>): Re
         />
       }
       banner={<ConnectionBanner />}
-      onRefresh={() => Promise.all([invoiceQuery.refetch(), jobQuery.refetch()])}
+      onRefresh={() => Promise.all([refetchInvoices(), refetchJobs()])}
       footer={
         isLoaded && (
           <Button
