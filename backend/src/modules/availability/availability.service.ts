@@ -3,7 +3,7 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../core/database.js';
 import type { Runtime } from '../../core/runtime.js';
 import { runUnitOfWork } from '../../core/unitOfWork.js';
-import { lockWorkerRow } from '../workers/workers.service.js';
+import { lockSignedInWorkerRow } from '../workers/workers.service.js';
 import { availabilitySlots } from './availability.model.js';
 import type { Availability, DateOverride, WeekUpdate } from './availability.validation.js';
 import type { TimeRange } from './timeRanges.js';
@@ -42,7 +42,7 @@ async function replaceSlots(
   slots: Slot[],
 ): Promise<void> {
   // Without the lock, two concurrent replacements would both insert their slots.
-  await lockWorkerRow(transaction, workerId);
+  await lockSignedInWorkerRow(transaction, workerId);
   await transaction
     .delete(availabilitySlots)
     .where(and(eq(availabilitySlots.workerId, workerId), dayFilter));

@@ -12,7 +12,12 @@ import { jobs } from '../jobs/jobs.model.js';
 import { payouts } from '../payouts/payouts.model.js';
 import { ticketMessages, ticketPhotos, tickets } from '../tickets/tickets.model.js';
 import type { WorkerRow } from './workers.model.js';
-import { assertWorkerNotBusy, getWorker, lockWorkerRow, updateWorker } from './workers.service.js';
+import {
+  assertWorkerNotBusy,
+  getWorker,
+  lockSignedInWorkerRow,
+  updateWorker,
+} from './workers.service.js';
 
 const ERASED_PROFILE: Partial<WorkerRow> = {
   name: '',
@@ -60,7 +65,7 @@ export function deleteAccount(runtime: Runtime, workerId: string): Promise<void>
     const { authUserId, email } = await getWorker(transaction, workerId);
     // Sign-in locks the auth user before the worker. The opposite order would deadlock with it.
     await transaction.select().from(authUsers).where(eq(authUsers.id, authUserId)).for('update');
-    const worker = await lockWorkerRow(transaction, workerId);
+    const worker = await lockSignedInWorkerRow(transaction, workerId);
     assertWorkerNotBusy(worker);
     await assertNoPendingPayout(transaction, workerId);
 
