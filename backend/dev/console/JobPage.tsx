@@ -54,7 +54,7 @@ const ActionsCard: FC<JobProps> = ({ job }) => (
       <ActionForm action={`/jobs/${job.id}/complete`} buttonLabel="Complete as back office">
         <TextField label="Reason for completing" name="reason" />
         <label>
-          End time (empty for now)
+          End time (defaults to now)
           <input type="datetime-local" name="endedAt" />
         </label>
       </ActionForm>

@@ -8,8 +8,15 @@ import {
   serviceCategories,
   type CategoryRow,
 } from '../../src/modules/categories/categories.model.js';
+import type { InvoiceRow } from '../../src/modules/invoices/invoices.model.js';
+import { updateWorkerRating } from '../../src/modules/ratings/ratings.service.js';
 import { workers, type WorkerRow } from '../../src/modules/workers/workers.model.js';
 import { seedCategories } from './categories.js';
+import { seedCompletedJob } from './completedJob.js';
+import { planJobs } from './jobPlans.js';
+import { seedPayouts } from './payouts.js';
+import { seedTickets } from './tickets.js';
+import { seedWorkingHours } from './workingHours.js';
 
 export const TEST_WORKER_EMAIL = 'marlon@example.com';
 const TEST_WORKER_SKILLS = ['Electrical', 'Appliance repair'];
@@ -43,6 +50,15 @@ export function seedDatabase(runtime: Runtime): Promise<void> {
     const joinedAt = subMonths(now, HISTORY_MONTH_COUNT);
     const categories = await seedCategories(transaction, joinedAt);
     const skills = categories.filter(({ name }) => TEST_WORKER_SKILLS.includes(name));
-    await seedTestWorker(transaction, skills, joinedAt);
+    const worker = await seedTestWorker(transaction, skills, joinedAt);
+    await seedWorkingHours(transaction, worker.id);
+
+    const invoices: InvoiceRow[] = [];
+    for (const plan of planJobs(skills, { start: joinedAt, end: now })) {
+      invoices.push(await seedCompletedJob(unit, worker, plan));
+    }
+    await updateWorkerRating(transaction, worker.id);
+    await seedPayouts(transaction, worker.id, invoices);
+    await seedTickets(transaction, worker.id, invoices, now);
   });
 }
