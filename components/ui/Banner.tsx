@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontFamilies, radii, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, fontFamilies, radii, spacing, tones, type Tone } from '@/constants/theme';
 import type { IconName } from '@/types/icons';
 
 import { AppText } from './AppText';
@@ -19,7 +19,8 @@ export function Banner({ message, icon, tone = 'warning' }: BannerProps): ReactE
   useAnnouncement(message);
 
   return (
-    <View accessible role="status" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
+    <View accessible role="status" style={styles.banner}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tones[tone].tint }]} />
       {icon && <Icon name={icon} size={16} color={tone} />}
       <AppText variant="secondary" color={tone} style={styles.message}>
         {message}
@@ -39,6 +40,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     borderRadius: radii.input,
+    overflow: 'hidden',
+    // The tint is translucent, so an opaque base keeps the text legible over a map.
+    backgroundColor: colors.page,
   },
   message: { flexShrink: 1, fontFamily: fontFamilies.medium },
 });
