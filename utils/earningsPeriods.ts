@@ -79,20 +79,27 @@ export function getPeriodName(period: Period, today: Date): string | undefined {
 }
 
 export function formatPeriodDates({ unit, firstDay, lastDay }: Period, today: Date): string {
-  const isCurrentYear = lastDay.getFullYear() === today.getFullYear();
+  const lastDayFormat = lastDay.getFullYear() === today.getFullYear() ? 'monthDay' : 'fullDate';
   switch (unit) {
     case 'day':
-      return formatDate(firstDay, isCurrentYear ? 'weekdayMonthDay' : 'fullDate');
+      return formatDate(lastDay, lastDayFormat);
     case 'week':
-      return `${formatDate(firstDay, 'monthDay')}–${formatDate(lastDay, isCurrentYear ? 'monthDay' : 'fullDate')}`;
+      return `${formatDate(firstDay, 'monthDay')}–${formatDate(lastDay, lastDayFormat)}`;
     case 'month':
       return formatDate(firstDay, 'monthYear');
   }
 }
 
-/** "This week · Jan 4–Jan 10". */
+/** "Wednesday · Jan 6", "This week · Jan 4–Jan 10" or "January 2027". */
 export function formatPeriodTitle(period: Period, today: Date): string {
   const name = getPeriodName(period, today);
   const dates = formatPeriodDates(period, today);
-  return name === undefined ? dates : `${name} · ${dates}`;
+  switch (period.unit) {
+    case 'day':
+      return `${name ?? formatDate(period.firstDay, 'fullWeekday')} · ${dates}`;
+    case 'week':
+      return name === undefined ? dates : `${name} · ${dates}`;
+    case 'month':
+      return dates;
+  }
 }

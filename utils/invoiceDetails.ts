@@ -38,7 +38,7 @@ export function formatWorkedTime(job: InvoicedJob['job']): string | undefined {
 }
 
 /** Says why `billedMinutes` differs from the worked time. Undefined when the two are equal. */
-export function getBillingHint({ invoice, job }: InvoicedJob): string | undefined {
+function getBillingHint({ invoice, job }: InvoicedJob): string | undefined {
   const { billedMinutes } = invoice;
   const { minMinutes } = job.category;
   const elapsedMs = getElapsedMs(job);

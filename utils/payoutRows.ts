@@ -8,8 +8,8 @@ export type PayoutRow =
 export function getPayoutRows(payouts: Payout[]): PayoutRow[] {
   return payouts.flatMap((payout): PayoutRow[] => [
     { type: 'payout', id: payout.id, payout },
-    ...[...payout.invoices]
-      .sort((first, second) => Date.parse(second.issuedAt) - Date.parse(first.issuedAt))
-      .map((invoice): PayoutRow => ({ type: 'invoice', id: invoice.id, payout, invoice })),
+    ...payout.invoices
+      .map((invoice): PayoutRow => ({ type: 'invoice', id: invoice.id, payout, invoice }))
+      .reverse(),
   ]);
 }

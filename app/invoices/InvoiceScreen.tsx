@@ -28,6 +28,11 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>): Re
   const invoice = invoiceQuery.data;
   const job = jobQuery.data;
   const isLoaded = invoice !== undefined && job !== undefined;
+  const { error, isFetching } = invoice === undefined ? invoiceQuery : jobQuery;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([refetchInvoices(), refetchJobs()]);
+  }
 
   return (
     <Screen
@@ -48,7 +53,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>): Re
         />
       }
       banner={<ConnectionBanner />}
-      onRefresh={() => Promise.all([refetchInvoices(), refetchJobs()])}
+      onRefresh={refetchQueries}
       footer={
         isLoaded && (
           <Button
@@ -68,7 +73,7 @@ export function InvoiceScreen({ navigation, route }: ScreenProps<'Invoice'>): Re
           <CustomerRating rating={job.rating} />
         </>
       ) : (
-        <QueryFallback query={invoice === undefined ? invoiceQuery : jobQuery} />
+        <QueryFallback query={{ error, isFetching, refetch: refetchQueries }} />
       )}
     </Screen>
   );

@@ -59,6 +59,13 @@ export function EarningsChart({ earnings, unit, today }: EarningsChartProps): Re
   const columnWidth = (width - 2 * SIDE_INSET) / bars.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const barGap = columnWidth - barWidth;
+  // Replaces initialSpacing, which the library sets on two nested views that may both apply it.
+  const leadingSpacer = {
+    value: 0,
+    frontColor: 'transparent',
+    barWidth: SIDE_INSET,
+    spacing: barGap / 2,
+  };
   const hasAmountLabels = bars.every(
     ({ amountLabel }) => amountLabel.length * LABEL_CHARACTER_WIDTH <= columnWidth,
   );
@@ -85,7 +92,7 @@ export function EarningsChart({ earnings, unit, today }: EarningsChartProps): Re
             </AppText>
           )}
           <BarChart
-            data={bars.map((bar) => createBarItem(bar, hasAmountLabels))}
+            data={[leadingSpacer, ...bars.map((bar) => createBarItem(bar, hasAmountLabels))]}
             maxValue={Math.max(1, ...bars.map(({ total }) => total))}
             width={width}
             height={MAX_BAR_HEIGHT}
@@ -93,7 +100,7 @@ export function EarningsChart({ earnings, unit, today }: EarningsChartProps): Re
             barWidth={barWidth}
             barBorderRadius={Math.min(spacing.xs, barWidth / 2)}
             spacing={barGap}
-            initialSpacing={SIDE_INSET + barGap / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={spacing.xl}
             yAxisLabelWidth={0}

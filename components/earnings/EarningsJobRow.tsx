@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsNarrowWindow } from '@/hooks/earnings/useIsNarrowWindow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { EarningsJob } from '@/types/models';
 import { formatDayAndTime } from '@/utils/dateFormats';
 import { formatMoney } from '@/utils/money';

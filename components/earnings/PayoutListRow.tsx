@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsNarrowWindow } from '@/hooks/earnings/useIsNarrowWindow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatDate, formatDayAndTime } from '@/utils/dateFormats';
 import { formatMoney } from '@/utils/money';
 import type { PayoutRow } from '@/utils/payoutRows';

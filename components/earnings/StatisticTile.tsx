@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { radii, spacing, type Tone } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/earnings/useIsNarrowWindow';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { IconName } from '@/types/icons';
 
 interface StatisticTileProps {

@@ -5,10 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { SummaryRow } from '@/components/ui/SummaryRow';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatDate } from '@/utils/dateFormats';
 import { formatWorkedTime, type InvoicedJob } from '@/utils/invoiceDetails';
 
 export function InvoiceJobCard({ invoice, job }: InvoicedJob): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const workedTime = formatWorkedTime(job);
 
   return (
@@ -17,7 +19,7 @@ export function InvoiceJobCard({ invoice, job }: InvoicedJob): ReactElement {
         icon={job.category.icon}
         title={job.category.name}
         subtitle={`${job.customerFirstName} · ${job.addressArea}`}
-        trailing={<Badge label="Completed" tone="success" />}
+        trailing={!isNarrow && <Badge label="Completed" tone="success" />}
       />
       <Divider />
       <DetailRow label="Issued" value={formatDate(invoice.issuedAt, 'fullDate')} />
