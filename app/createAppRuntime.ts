@@ -2,11 +2,13 @@ import { AppState } from 'react-native';
 
 import type { AppRuntime } from '@/hooks/useAppRuntime';
 import { createApiClient, type ApiClient } from '@/services/api/apiClient';
-import type { AppServices, Unsubscribe } from '@/services/appServices';
+import type { AppServices, ConnectivityService, Unsubscribe } from '@/services/appServices';
+import { createBackgroundHandlers } from '@/services/location/backgroundHandlers';
 import { createSessionManager } from '@/services/session/sessionManager';
 import { setConnected, useConnectivityStore } from '@/stores/connectivityStore';
 import { setSessionState } from '@/stores/sessionStore';
 
+import { dismissAlertToasts } from './alertToasts';
 import { sessionObserver } from './sessionObserver';
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
@@ -34,17 +36,37 @@ function watchReconnection(publicApi: ApiClient, onReconnect: () => void): Unsub
   };
 }
 
+function watchNetwork(connectivity: ConnectivityService, onRestored: () => void): Unsubscribe {
+  let wasConnected = true;
+  return connectivity.onChange((isConnected) => {
+    if (isConnected && !wasConnected) {
+      onRestored();
+    }
+    wasConnected = isConnected;
+    setConnected(isConnected);
+  });
+}
+
 /** Call once, while the entry module loads. */
 export function createAppRuntime(services: AppServices): AppRuntime {
   const publicApi = createApiClient({ apiUrl: services.apiUrl, networkObserver: sessionObserver });
-  const sessionManager = createSessionManager(services, sessionObserver, setSessionState);
+  const sessionManager = createSessionManager(services, sessionObserver, (state) => {
+    if (state.status === 'signed_out') {
+      dismissAlertToasts();
+    }
+    setSessionState(state);
+  });
+  services.backgroundTasks.defineTasks(createBackgroundHandlers(services.location, sessionManager));
 
   function synchronizeSession(): void {
     void sessionManager.restoreSession().then((session) => session?.synchronize());
   }
 
   const stopWatchingReconnection = watchReconnection(publicApi, synchronizeSession);
-  const stopWatchingNetwork = services.connectivity.onChange(setConnected);
+  const stopWatchingNetwork = watchNetwork(services.connectivity, () => {
+    // A socket from before the outage can look connected until its ping times out.
+    void sessionManager.restoreSession().then((session) => session?.reconnectSocket());
+  });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
       synchronizeSession();

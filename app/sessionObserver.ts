@@ -1,20 +1,10 @@
 import { getErrorMessage } from '@/services/api/errorMessages';
-import type { StatusChange } from '@/services/outbox/statusChanges';
+import { getRejectionTitle } from '@/services/outbox/statusChanges';
 import type { SessionObserver } from '@/services/session/workerSession';
 import { setConnected, trackSlowRequest } from '@/stores/connectivityStore';
 import { showToast } from '@/stores/toastStore';
 
-const TITLE_BY_TRANSITION_STATE = {
-  en_route: 'Couldn’t mark you en route',
-  arrived: 'Couldn’t mark you as arrived',
-  cancelled: 'Couldn’t cancel the job',
-};
-
-function getRejectionTitle(change: StatusChange): string {
-  return change.type === 'go_offline'
-    ? 'Couldn’t go offline'
-    : TITLE_BY_TRANSITION_STATE[change.transition.state];
-}
+import { dismissAlertToasts, showAlertToast } from './alertToasts';
 
 function showRejection(title: string, error: unknown): void {
   showToast({ tone: 'warning', icon: 'warning', title, message: getErrorMessage(error) });
@@ -24,6 +14,8 @@ function showRejection(title: string, error: unknown): void {
 export const sessionObserver: SessionObserver = {
   onReachability: setConnected,
   onSlowRequest: trackSlowRequest,
+  onForegroundAlert: showAlertToast,
+  onAlertWithdrawn: (alertId) => dismissAlertToasts(({ id }) => id === alertId),
   onStatusChangeRejected: (change, error) => showRejection(getRejectionTitle(change), error),
   onMessageRejected: (_message, error) => showRejection('Message not sent', error),
 };

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { Tone } from '@/constants/theme';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { playErrorHaptic } from '@/services/haptics';
+import type { AlertPayload } from '@/types/alerts';
 import type { IconName } from '@/types/icons';
 
 const MAX_VISIBLE_TOAST_COUNT = 2;
@@ -13,6 +14,8 @@ export interface ToastContent {
   title: string;
   message?: string;
   onPress?: () => void;
+  /** The alert that this toast presents, if any. */
+  alert?: AlertPayload;
 }
 
 export interface VisibleToast extends ToastContent {
@@ -40,6 +43,13 @@ export function showErrorToast(error: unknown, action?: string): void {
   showToast({ tone: 'danger', icon: 'alert-circle', title: getErrorMessage(error, action) });
 }
 
+export function dismissToasts(isMatch: (toast: VisibleToast) => boolean): void {
+  const { toasts } = useToastStore.getState();
+  if (toasts.some(isMatch)) {
+    useToastStore.setState({ toasts: toasts.filter((toast) => !isMatch(toast)) });
+  }
+}
+
 export function dismissToast(toastId: number): void {
-  useToastStore.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) }));
+  dismissToasts(({ id }) => id === toastId);
 }

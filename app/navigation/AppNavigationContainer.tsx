@@ -1,14 +1,12 @@
-import {
-  DarkTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-  type ParamListBase,
-  type Theme,
-} from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { dismissAlertToasts } from '@/app/alertToasts';
 import { colors, tones } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppRuntime';
+
+import { isAlertTargetVisible, openAlertTarget } from './alertNavigation';
+import { navigationRef } from './navigationRef';
 
 const navigationTheme: Theme = {
   ...DarkTheme,
@@ -20,11 +18,33 @@ const navigationTheme: Theme = {
   },
 };
 
-export function AppNavigationContainer({ children }: { children: ReactNode }): ReactElement {
-  const { crashReporter } = useServices();
-  const navigationRef = useNavigationContainerRef<ParamListBase>();
+interface AppNavigationContainerProps {
+  children: ReactNode;
+  /** While false, a tapped notification is discarded, so that it cannot open after a sign-in. */
+  canOpenAlerts?: boolean;
+}
 
-  function recordCurrentScreen(): void {
+export function AppNavigationContainer({
+  children,
+  canOpenAlerts = false,
+}: AppNavigationContainerProps): ReactElement {
+  const { crashReporter, notifications } = useServices();
+  const [isReady, setIsReady] = useState(false);
+
+  // onTap reports the launch tap synchronously, so the subscription waits for the navigator.
+  useEffect(() => {
+    if (!isReady) {
+      return undefined;
+    }
+    return notifications.onTap((alert) => {
+      if (canOpenAlerts) {
+        openAlertTarget(alert);
+      }
+    });
+  }, [canOpenAlerts, isReady, notifications]);
+
+  function handleScreenChange(): void {
+    dismissAlertToasts(isAlertTargetVisible);
     const route = navigationRef.getCurrentRoute();
     if (route !== undefined) {
       crashReporter.recordNavigation(route.name);
@@ -35,8 +55,11 @@ export function AppNavigationContainer({ children }: { children: ReactNode }): R
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={recordCurrentScreen}
-      onStateChange={recordCurrentScreen}
+      onReady={() => {
+        setIsReady(true);
+        handleScreenChange();
+      }}
+      onStateChange={handleScreenChange}
     >
       {children}
     </NavigationContainer>

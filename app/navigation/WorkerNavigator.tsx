@@ -36,20 +36,29 @@ export function WorkerNavigator(): ReactElement {
     );
   }
   // Every screen is a card. A native modal would cover the toasts that announce new offers.
+  // With getId, an alert for another record opens a new screen instead of reusing the open one.
   return (
-    <AppNavigationContainer>
+    <AppNavigationContainer canOpenAlerts={workerQuery.data.isProfileComplete}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {workerQuery.data.isProfileComplete ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Offer" component={OfferScreen} />
+            <Stack.Screen
+              name="Offer"
+              component={OfferScreen}
+              getId={({ params }) => params.offerId}
+            />
             <Stack.Screen name="Route" component={RouteScreen} />
             <Stack.Screen name="Passcode" component={PasscodeScreen} />
             <Stack.Screen name="ExtendTime" component={ExtendTimeScreen} />
-            <Stack.Screen name="Chat" component={ChatScreen} />
+            <Stack.Screen name="Chat" component={ChatScreen} getId={({ params }) => params.jobId} />
             <Stack.Screen name="Invoice" component={InvoiceScreen} />
             <Stack.Screen name="Payouts" component={PayoutsScreen} />
-            <Stack.Screen name="Ticket" component={TicketScreen} />
+            <Stack.Screen
+              name="Ticket"
+              component={TicketScreen}
+              getId={({ params }) => params.ticketId}
+            />
             <Stack.Screen name="NewTicket" component={NewTicketScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="Availability" component={AvailabilityScreen} />

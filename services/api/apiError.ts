@@ -33,5 +33,9 @@ export function isConnectionError(error: unknown): boolean {
 
 /** True when the backend did not judge the request, so the same request may succeed later. */
 export function isRetryableError(error: unknown): boolean {
-  return hasErrorCode(error, ...RETRYABLE_CODES);
+  // The status covers a code that a newer backend sends and this build does not know.
+  const status = error instanceof ApiError ? (error.problem?.status ?? 0) : 0;
+  return (
+    hasErrorCode(error, ...RETRYABLE_CODES) || status === 408 || status === 429 || status >= 500
+  );
 }

@@ -46,3 +46,15 @@ export function applyChangesToWorker(worker: Worker, changes: StatusChange[]): W
   }
   return { ...worker, status };
 }
+
+const TITLE_BY_TRANSITION_STATE = {
+  en_route: 'Couldn’t mark you en route',
+  arrived: 'Couldn’t mark you as arrived',
+  cancelled: 'Couldn’t cancel the job',
+};
+
+export function getRejectionTitle(change: StatusChange): string {
+  return change.type === 'go_offline'
+    ? 'Couldn’t go offline'
+    : TITLE_BY_TRANSITION_STATE[change.transition.state];
+}

@@ -1,17 +1,32 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
 
 import { unwrapResult } from '@/services/api/apiClient';
+import type { Unsubscribe } from '@/services/appServices';
 import type { ApiSchemas, Offer } from '@/types/models';
 
-import type { QueryContext } from './queryClient';
+import { watchQueryData, type QueryContext } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 const LIST_KEY = [...queryKeys.offers, 'list'];
 const DETAIL_KEY = [...queryKeys.offers, 'detail'];
 
+function isOfferPending(offer: ApiSchemas['Offer']): boolean {
+  return offer.response === 'pending';
+}
+
 function storeOfferDetail(queryClient: QueryClient, receivedOffer: ApiSchemas['Offer']): Offer {
-  const offer = { ...receivedOffer, deadlineMs: Date.now() + receivedOffer.expiresInMs };
-  queryClient.setQueryData([...DETAIL_KEY, offer.id], offer);
+  const queryKey = [...DETAIL_KEY, receivedOffer.id];
+  const cachedOffer = queryClient.getQueryData<Offer>(queryKey);
+  // A delayed reply must neither reopen a closed offer nor lengthen its countdown.
+  if (cachedOffer && !isOfferPending(cachedOffer) && isOfferPending(receivedOffer)) {
+    return cachedOffer;
+  }
+  const deadlineMs = Math.min(
+    Date.now() + receivedOffer.expiresInMs,
+    cachedOffer?.deadlineMs ?? Infinity,
+  );
+  const offer = { ...receivedOffer, deadlineMs };
+  queryClient.setQueryData(queryKey, offer);
   return offer;
 }
 
@@ -26,19 +41,53 @@ function updateOfferList(
   }
 }
 
-export function storeOffer(queryClient: QueryClient, receivedOffer: ApiSchemas['Offer']): void {
+export function storeOffer(queryClient: QueryClient, receivedOffer: ApiSchemas['Offer']): Offer {
   const offer = storeOfferDetail(queryClient, receivedOffer);
   updateOfferList(queryClient, (offers) => {
-    const otherOffers = offers.filter(({ jobId }) => jobId !== offer.jobId);
-    return offer.response === 'pending' ? [offer, ...otherOffers] : otherOffers;
+    if (!isOfferPending(offer)) {
+      return offers.filter(({ id }) => id !== offer.id);
+    }
+    return offers.some(({ id }) => id === offer.id)
+      ? offers.map((listedOffer) => (listedOffer.id === offer.id ? offer : listedOffer))
+      : [offer, ...offers];
   });
+  return offer;
 }
 
-export function markOffersTaken(queryClient: QueryClient, jobId: string): void {
+/** Closes the pending offer for `jobId`. An offer that the worker has answered keeps its answer. */
+export function closeOffer(
+  queryClient: QueryClient,
+  jobId: string,
+  response: 'accepted' | 'taken' | 'expired',
+): void {
   queryClient.setQueriesData<Offer>({ queryKey: DETAIL_KEY }, (offer) =>
-    offer?.jobId === jobId ? { ...offer, response: 'taken' } : undefined,
+    offer?.jobId === jobId && isOfferPending(offer) ? { ...offer, response } : undefined,
   );
   updateOfferList(queryClient, (offers) => offers.filter((offer) => offer.jobId !== jobId));
+}
+
+export function watchOfferList(
+  queryClient: QueryClient,
+  listener: (offers: Offer[]) => void,
+): Unsubscribe {
+  return watchQueryData(queryClient, LIST_KEY, () =>
+    listener(queryClient.getQueryData<Offer[]>(LIST_KEY) ?? []),
+  );
+}
+
+/** The backend sends no event when an offer expires, so each offer is closed at its deadline. */
+export function scheduleOfferExpiry(queryClient: QueryClient): Unsubscribe {
+  let timers: ReturnType<typeof setTimeout>[] = [];
+  const stopWatching = watchOfferList(queryClient, (offers) => {
+    timers.forEach(clearTimeout);
+    timers = offers.map(({ jobId, deadlineMs }) =>
+      setTimeout(() => closeOffer(queryClient, jobId, 'expired'), deadlineMs - Date.now()),
+    );
+  });
+  return () => {
+    stopWatching();
+    timers.forEach(clearTimeout);
+  };
 }
 
 export function getOfferListQuery({ api, queryClient }: QueryContext): UseQueryOptions<Offer[]> {
@@ -46,7 +95,7 @@ export function getOfferListQuery({ api, queryClient }: QueryContext): UseQueryO
     queryKey: LIST_KEY,
     async queryFn() {
       const { items } = await unwrapResult(api.GET('/api/offers'));
-      return items.map((offer) => storeOfferDetail(queryClient, offer));
+      return items.map((offer) => storeOfferDetail(queryClient, offer)).filter(isOfferPending);
     },
   };
 }
@@ -57,9 +106,11 @@ export function getOfferQuery(
 ): UseQueryOptions<Offer> {
   return {
     queryKey: [...DETAIL_KEY, offerId],
+    // Socket events keep a cached offer current, and each reconnection invalidates it.
+    staleTime: Infinity,
     async queryFn() {
       const request = api.GET('/api/offers/{id}', { params: { path: { id: offerId } } });
-      return storeOfferDetail(queryClient, await unwrapResult(request));
+      return storeOffer(queryClient, await unwrapResult(request));
     },
   };
 }

@@ -1,6 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/services/api/apiClient';
+import type { Unsubscribe } from '@/services/appServices';
 import type { Page } from '@/types/models';
 
 const STALE_TIME_MS = 30_000;
@@ -26,5 +27,20 @@ export function createQueryClient(): QueryClient {
       // The default mode would hold an offline Accept or passcode and send it later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
+  });
+}
+
+/** Calls `listener` synchronously whenever data is stored under `queryKey`. It starts no fetch. */
+export function watchQueryData(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  listener: () => void,
+): Unsubscribe {
+  const queryHash = hashKey(queryKey);
+  return queryClient.getQueryCache().subscribe((event) => {
+    const isDataStored = event.type === 'updated' && event.action.type === 'success';
+    if (isDataStored && event.query.queryHash === queryHash) {
+      listener();
+    }
   });
 }

@@ -14,6 +14,7 @@ export const queryKeys = {
   earnings: ['earnings'],
   payouts: ['payouts'],
   tickets: ['tickets'],
+  locationUploadedAt: ['locationUploadedAt'],
   /** Permissions and other state that is read from the phone. */
   device: ['device'],
 } as const;

@@ -1,6 +1,6 @@
 import { getJobQuery, storeJob } from '@/services/queries/jobQueries';
 import { storeMessage } from '@/services/queries/messageQueries';
-import { markOffersTaken, storeOffer } from '@/services/queries/offerQueries';
+import { closeOffer, storeOffer } from '@/services/queries/offerQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 
@@ -11,10 +11,14 @@ export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket)
   const { queryClient } = context;
 
   // Delivery is at most once, so anything may have changed while the socket was down.
-  socket.on('connect', () => void queryClient.invalidateQueries());
+  socket.on('connect', async () => {
+    // Invalidation reuses a first fetch that is in flight, and its reply may lack a new offer.
+    await queryClient.cancelQueries({ queryKey: queryKeys.offers, type: 'active' });
+    await queryClient.invalidateQueries();
+  });
 
   socket.on('offer:new', (offer) => storeOffer(queryClient, offer));
-  socket.on('offer:taken', ({ jobId }) => markOffersTaken(queryClient, jobId));
+  socket.on('offer:taken', ({ jobId }) => closeOffer(queryClient, jobId, 'taken'));
   socket.on('job:update', (job) => storeJob(queryClient, job));
   socket.on(
     'ticket:update',

@@ -1,10 +1,14 @@
 import { io, type Socket } from 'socket.io-client';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ClientEvents, ServerEvents } from '@/types/socketEvents';
 
 const REFUSED_CONNECTION_RETRY_MS = 3000;
 
 export type WorkerSocket = Socket<ServerEvents, ClientEvents>;
+
+/** `connecting` covers the first attempt only. During automatic retries it is `disconnected`. */
+export type SocketStatus = 'connecting' | 'connected' | 'disconnected';
 
 interface SocketOptions {
   apiUrl: string;
@@ -14,6 +18,9 @@ interface SocketOptions {
 
 interface SocketConnection {
   socket: WorkerSocket;
+  statusStore: StoreApi<SocketStatus>;
+  /** Opens a new connection at once, without waiting for the backoff delay. */
+  reconnect(): void;
   close(): void;
 }
 
@@ -27,10 +34,13 @@ export function openWorkerSocket({
     transports: ['websocket'],
     forceNew: true,
   });
+  const statusStore = createStore<SocketStatus>(() => 'connecting');
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
+  socket.on('connect', () => statusStore.setState('connected'));
   // Socket.IO reconnects with backoff after a lost connection, but not after the two cases below.
   socket.on('connect_error', (error) => {
+    statusStore.setState('disconnected');
     // The backend's middleware sends the problem code as the message.
     if (error.message === 'unauthorized') {
       onUnauthorized();
@@ -39,6 +49,7 @@ export function openWorkerSocket({
     }
   });
   socket.on('disconnect', (reason) => {
+    statusStore.setState('disconnected');
     if (reason === 'io server disconnect') {
       retryTimer = setTimeout(() => socket.connect());
     }
@@ -46,6 +57,13 @@ export function openWorkerSocket({
 
   return {
     socket,
+    statusStore,
+    reconnect() {
+      clearTimeout(retryTimer);
+      // connect() alone does nothing while Socket.IO waits for its next attempt.
+      socket.disconnect().connect();
+      statusStore.setState('connecting');
+    },
     close() {
       clearTimeout(retryTimer);
       socket.removeAllListeners();

@@ -1,9 +1,10 @@
 import type { AppServices, SqlDatabase } from '@/services/appServices';
-import { storeWorker } from '@/services/queries/workerQueries';
+import { getCachedWorker, storeWorker } from '@/services/queries/workerQueries';
 import {
   claimLocalData,
   clearLocalData,
   openLocalDatabase,
+  setDataOwner,
 } from '@/services/storage/localDatabase';
 import { clearPersistedQueries } from '@/services/storage/queryPersistence';
 import type { Session } from '@/types/models';
@@ -31,7 +32,7 @@ export function createSessionManager(
   observer: SessionObserver,
   onStateChange: (state: SessionState) => void,
 ): SessionManager {
-  const { tokenStore, crashReporter } = services;
+  const { tokenStore, crashReporter, backgroundTasks, notifications, pushGateway } = services;
   let database: SqlDatabase | undefined;
   let currentSession: WorkerSession | null = null;
   let restoration: Promise<void> | undefined;
@@ -46,13 +47,29 @@ export function createSessionManager(
     currentSession = null;
   }
 
+  /** Also stops what outlives the process: background tasks, pushes and notifications. */
+  function setSignedOut({ hasExpired }: { hasExpired: boolean }): void {
+    closeSession();
+    pushGateway.unregister();
+    Promise.all([
+      backgroundTasks.stopLocationUpdates(),
+      backgroundTasks.stopPeriodicTask(),
+      notifications.cancelAllNotifications(),
+    ]).catch(crashReporter.reportError);
+    onStateChange({ status: 'signed_out', hasExpired });
+  }
+
   /** The outbox is kept, and resumes if the same worker signs in next. */
   async function expireSession(token: string): Promise<void> {
     if (currentSession?.token !== token) {
       return;
     }
-    closeSession();
-    onStateChange({ status: 'signed_out', hasExpired: true });
+    const worker = getCachedWorker(currentSession.queryClient);
+    setSignedOut({ hasExpired: true });
+    // iOS keeps the token through a reinstall, so a restored session's data may have no owner yet.
+    if (worker !== undefined) {
+      await setDataOwner(await getDatabase(), worker.id);
+    }
     await clearPersistedQueries(await getDatabase());
     await tokenStore.deleteToken();
   }
@@ -70,11 +87,11 @@ export function createSessionManager(
 
   async function restoreStoredSession(): Promise<void> {
     const token = await tokenStore.getToken();
-    onStateChange(
-      token === null
-        ? { status: 'signed_out', hasExpired: false }
-        : { status: 'signed_in', session: await openSession(token) },
-    );
+    if (token === null) {
+      setSignedOut({ hasExpired: false });
+    } else {
+      onStateChange({ status: 'signed_in', session: await openSession(token) });
+    }
   }
 
   return {
@@ -96,10 +113,8 @@ export function createSessionManager(
       onStateChange({ status: 'signed_in', session });
     },
     async endSession() {
-      closeSession();
-      onStateChange({ status: 'signed_out', hasExpired: false });
-      await clearLocalData(await getDatabase());
-      await tokenStore.deleteToken();
+      setSignedOut({ hasExpired: false });
+      await Promise.all([tokenStore.deleteToken(), getDatabase().then(clearLocalData)]);
     },
     close: closeSession,
   };

@@ -1,14 +1,32 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { buildRejectionAlert } from '@/services/alerts/alertPayloads';
+import {
+  createAlertPresenter,
+  type AlertObserver,
+  type AlertPresenter,
+} from '@/services/alerts/alertPresenter';
+import { watchAlertSources } from '@/services/alerts/alertSources';
+import { registerForPushes } from '@/services/alerts/pushRegistration';
 import { createApiClient, type NetworkObserver } from '@/services/api/apiClient';
 import type { AppServices, SqlDatabase } from '@/services/appServices';
+import { isAppInForeground } from '@/services/appState';
+import { startLocationReporter, type LocationReporter } from '@/services/location/locationReporter';
 import { sendChatMessage, type PendingMessage } from '@/services/outbox/chatMessages';
 import { openOutbox, type Outbox } from '@/services/outbox/outbox';
 import { sendStatusChange, type StatusChange } from '@/services/outbox/statusChanges';
+import { scheduleOfferExpiry } from '@/services/queries/offerQueries';
 import { createQueryClient, type QueryContext } from '@/services/queries/queryClient';
 import { syncCacheWithSocket } from '@/services/realtime/cacheSync';
-import { openWorkerSocket, type WorkerSocket } from '@/services/realtime/workerSocket';
+import {
+  openWorkerSocket,
+  type SocketStatus,
+  type WorkerSocket,
+} from '@/services/realtime/workerSocket';
+import { startPaidTimeReminders } from '@/services/reminders/paidTimeReminders';
 import { persistQueries, restoreQueries } from '@/services/storage/queryPersistence';
 
-export interface SessionObserver extends NetworkObserver {
+export interface SessionObserver extends NetworkObserver, AlertObserver {
   onStatusChangeRejected(change: StatusChange, error: unknown): void;
   onMessageRejected(message: PendingMessage, error: unknown): void;
 }
@@ -28,16 +46,20 @@ interface SessionOptions {
 export interface WorkerSession extends QueryContext {
   token: string;
   socket: WorkerSocket;
+  socketStatusStore: StoreApi<SocketStatus>;
+  locationReporter: LocationReporter;
+  alertPresenter: AlertPresenter;
   statusOutbox: Outbox<StatusChange>;
   chatOutbox: Outbox<PendingMessage>;
-  /** Sends what is waiting and refetches what is on screen. */
+  /** Connects, sends the position and what is waiting, and refetches what is on screen. */
   synchronize(): void;
+  reconnectSocket(): void;
   close(): void;
 }
 
 export async function openWorkerSession(options: SessionOptions): Promise<WorkerSession> {
   const { services, database, token, observer, onUnauthorized } = options;
-  const { apiUrl, crashReporter } = services;
+  const { apiUrl, crashReporter, pushGateway, backgroundTasks } = services;
 
   const api = createApiClient({ apiUrl, token, networkObserver: observer, onUnauthorized });
   const queryClient = createQueryClient();
@@ -52,6 +74,10 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     onRejected(change, error) {
       void queryClient.invalidateQueries();
       observer.onStatusChangeRejected(change, error);
+      // Nobody sees the observer's toast during a background flush.
+      if (!isAppInForeground()) {
+        alertPresenter.raiseAlert(buildRejectionAlert(change, error));
+      }
     },
   });
   const chatOutbox = await openOutbox<PendingMessage>({
@@ -66,7 +92,19 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     chatOutbox.requestFlush();
   }
 
-  const { socket, close: closeSocket } = openWorkerSocket({ apiUrl, token, onUnauthorized });
+  const connection = openWorkerSocket({ apiUrl, token, onUnauthorized });
+  const { socket } = connection;
+  const alertPresenter = createAlertPresenter({ services, database, queryClient, observer });
+  const stopWatchingAlerts = watchAlertSources(
+    { api, queryClient, socket, pushGateway },
+    alertPresenter,
+  );
+  const stopOfferExpiry = scheduleOfferExpiry(queryClient);
+  const stopReminders = startPaidTimeReminders(queryClient, services);
+  const locationReporter = startLocationReporter({ services, api, queryClient, statusOutbox });
+  registerForPushes(pushGateway, socket, token);
+  // It runs while offline too, because it also sends a queued go-offline.
+  backgroundTasks.startPeriodicTask().catch(crashReporter.reportError);
   syncCacheWithSocket({ api, queryClient }, socket);
   socket.on('connect', flushOutboxes);
   statusOutbox.requestFlush();
@@ -78,14 +116,27 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     socket,
     statusOutbox,
     chatOutbox,
+    locationReporter,
+    alertPresenter,
+    socketStatusStore: connection.statusStore,
+    reconnectSocket: connection.reconnect,
     synchronize() {
+      if (connection.statusStore.getState() === 'disconnected') {
+        connection.reconnect();
+      }
       flushOutboxes();
+      locationReporter.refreshTracking();
       void queryClient.invalidateQueries();
     },
     close() {
       statusOutbox.stop();
       chatOutbox.stop();
-      closeSocket();
+      locationReporter.stop();
+      alertPresenter.stop();
+      stopWatchingAlerts();
+      stopOfferExpiry();
+      stopReminders();
+      connection.close();
       stopPersisting();
     },
   };

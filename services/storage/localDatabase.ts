@@ -13,6 +13,10 @@ const MIGRATIONS = [
      queue_name TEXT NOT NULL,
      entry TEXT NOT NULL
    );`,
+  `CREATE TABLE raised_alerts (
+     alert_id TEXT PRIMARY KEY,
+     is_withdrawn INTEGER NOT NULL DEFAULT 0
+   );`,
 ];
 
 /** expo-sqlite runs overlapping async calls in no fixed order, and the app's writes rely on one. */
@@ -45,8 +49,15 @@ export async function openLocalDatabase(services: AppServices): Promise<SqlDatab
 
 export function clearLocalData(database: SqlDatabase): Promise<void> {
   return database.execAsync(
-    'DELETE FROM outbox_entries; DELETE FROM cached_queries; DELETE FROM data_owner;',
+    `DELETE FROM outbox_entries; DELETE FROM cached_queries; DELETE FROM raised_alerts;
+     DELETE FROM data_owner;`,
   );
+}
+
+export async function setDataOwner(database: SqlDatabase, workerId: string): Promise<void> {
+  await database.runAsync('INSERT OR REPLACE INTO data_owner (id, worker_id) VALUES (1, ?)', [
+    workerId,
+  ]);
 }
 
 /** Keeps the stored data only if it belongs to `workerId`. */
@@ -56,6 +67,6 @@ export async function claimLocalData(database: SqlDatabase, workerId: string): P
   ]);
   if (ownerRows.length === 0) {
     await clearLocalData(database);
-    await database.runAsync('INSERT INTO data_owner (id, worker_id) VALUES (1, ?)', [workerId]);
+    await setDataOwner(database, workerId);
   }
 }

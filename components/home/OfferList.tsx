@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { OfferCard } from '@/components/offers/OfferCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { spacing } from '@/constants/theme';
+import { useOpenOffers } from '@/hooks/offers/useOffers';
+import { useSession } from '@/hooks/useSession';
+import { useWorker } from '@/hooks/worker/useWorker';
+import type { Offer, Worker } from '@/types/models';
+
+import { ActiveJobCard } from './ActiveJobCard';
+import { LocationNotice, NotificationNotice } from './PermissionNotices';
+
+function getEmptyMessage({ status, radiusKm }: Worker): string {
+  return {
+    offline: `Go online and jobs within ${radiusKm} km will appear here.`,
+    online: `New jobs within ${radiusKm} km will appear here.`,
+    busy: 'Offers start again when your job ends.',
+  }[status];
+}
+
+function renderOffer({ item }: { item: Offer }): ReactElement {
+  return <OfferCard offer={item} />;
+}
+
+export function OfferList(): ReactElement {
+  const { queryClient } = useSession();
+  const worker = useWorker();
+  const offersQuery = useOpenOffers();
+  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries());
+  const offers = worker.status === 'busy' ? [] : (offersQuery.data ?? []);
+  const isAwaitingOffers = worker.status === 'online' && offersQuery.data === undefined;
+
+  return (
+    <FlashList
+      data={offers}
+      keyExtractor={(offer) => offer.id}
+      renderItem={renderOffer}
+      refreshControl={refreshControl}
+      showsVerticalScrollIndicator={false}
+      // By default the list keeps its rows in place, which would insert a new offer out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LocationNotice />
+          <ActiveJobCard />
+          <NotificationNotice />
+          {offers.length > 0 && (
+            <SectionHeader
+              isLarge
+              title="Open offers"
+              trailingText={`${offers.length} within ${worker.radiusKm} km`}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          {isAwaitingOffers ? (
+            <QueryFallback query={offersQuery} />
+          ) : (
+            <EmptyState
+              icon="file-tray-outline"
+              title="No offers"
+              message={getEmptyMessage(worker)}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  empty: { paddingTop: spacing.md },
+});

@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useCurrentJob } from '@/hooks/jobs/useJob';
+import { useSession } from '@/hooks/useSession';
+import { unwrapResult } from '@/services/api/apiClient';
+import { hasErrorCode, isRetryableError } from '@/services/api/apiError';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
+import { storeJob } from '@/services/queries/jobQueries';
+import { closeOffer, storeOffer } from '@/services/queries/offerQueries';
+import { queryKeys } from '@/services/queries/queryKeys';
+import type { Offer } from '@/types/models';
+import { isJobActive } from '@/utils/jobState';
+
+interface OfferResponse {
+  /** `assigned` means that the offer's job is this worker's active job. */
+  state: Offer['response'] | 'assigned';
+  isAccepting: boolean;
+  isDeclining: boolean;
+  errorMessage: string | null;
+  acceptOffer(): void;
+  declineOffer(onDeclined: () => void): void;
+}
+
+export function useOfferResponse(offer: Offer): OfferResponse {
+  const { api, queryClient, statusOutbox } = useSession();
+  const { data: currentJob } = useCurrentJob();
+  const params = { path: { id: offer.id } };
+  const mutationKey = [...queryKeys.offers, offer.id];
+
+  const acceptance = useMutation({
+    mutationKey,
+    async mutationFn() {
+      await statusOutbox.flush();
+      return unwrapResult(api.POST('/api/offers/{id}/accept', { params }));
+    },
+    onSuccess(job) {
+      playSuccessHaptic();
+      closeOffer(queryClient, job.id, 'accepted');
+      storeJob(queryClient, job);
+    },
+    onError(error) {
+      playErrorHaptic();
+      if (hasErrorCode(error, 'job_unavailable')) {
+        closeOffer(queryClient, offer.jobId, 'taken');
+      } else if (hasErrorCode(error, 'offer_expired')) {
+        closeOffer(queryClient, offer.jobId, 'expired');
+      } else if (isRetryableError(error)) {
+        // The backend may have assigned the job although its reply was lost.
+        void queryClient.invalidateQueries({ queryKey: queryKeys.currentJob });
+      }
+    },
+  });
+
+  const decline = useMutation({
+    mutationKey,
+    mutationFn: () => unwrapResult(api.POST('/api/offers/{id}/decline', { params })),
+    onSuccess: (declinedOffer) => storeOffer(queryClient, declinedOffer),
+    onError: playErrorHaptic,
+  });
+
+  // Read from the client, because a second tap can arrive before the render that disables it.
+  function isResponding(): boolean {
+    return queryClient.isMutating({ mutationKey }) > 0;
+  }
+
+  function getState(): OfferResponse['state'] {
+    if (currentJob?.id === offer.jobId) {
+      return isJobActive(currentJob) ? 'assigned' : 'accepted';
+    }
+    // An accept that is in flight at the deadline may still win.
+    return acceptance.isPending && offer.response !== 'taken' ? 'pending' : offer.response;
+  }
+
+  return {
+    state: getState(),
+    isAccepting: acceptance.isPending,
+    isDeclining: decline.isPending,
+    errorMessage:
+      (acceptance.error && getErrorMessage(acceptance.error, 'accept this job')) ??
+      (decline.error && getErrorMessage(decline.error, 'decline this offer')),
+    acceptOffer() {
+      if (!isResponding()) {
+        decline.reset();
+        acceptance.mutate();
+      }
+    },
+    declineOffer(onDeclined) {
+      if (!isResponding()) {
+        acceptance.reset();
+        decline.mutate(undefined, { onSuccess: onDeclined });
+      }
+    },
+  };
+}

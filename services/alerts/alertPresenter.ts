@@ -1,0 +1,82 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AppServices, SqlDatabase } from '@/services/appServices';
+import { isAppInForeground } from '@/services/appState';
+import { playOfferHaptic } from '@/services/haptics';
+import { getCachedWorker } from '@/services/queries/workerQueries';
+import { markOfferAlertsWithdrawn, pruneAlertLog, recordAlert } from '@/services/storage/alertLog';
+import type { AlertPayload } from '@/types/alerts';
+
+export interface AlertObserver {
+  onForegroundAlert(alert: AlertPayload): void;
+  onAlertWithdrawn(alertId: string): void;
+}
+
+interface PresenterOptions {
+  services: AppServices;
+  database: SqlDatabase;
+  queryClient: QueryClient;
+  observer: AlertObserver;
+}
+
+export interface AlertPresenter {
+  /** Presents each `alert.id` once, also across relaunches. */
+  raiseAlert(alert: AlertPayload): void;
+  /** Raises `openAlerts` and withdraws every other offer alert. */
+  setOfferAlerts(openAlerts: AlertPayload[]): void;
+  /** A background task awaits this, because the system may suspend the app once the task ends. */
+  waitUntilIdle(): Promise<void>;
+  stop(): void;
+}
+
+export function createAlertPresenter(options: PresenterOptions): AlertPresenter {
+  const { database, queryClient, observer } = options;
+  const { notifications, crashReporter } = options.services;
+  let lastOperation = pruneAlertLog(database).catch(crashReporter.reportError);
+  let isStopped = false;
+
+  // Operations run in order, so that a withdrawal never overtakes the alert that it withdraws.
+  function enqueueOperation(operation: () => Promise<void>): void {
+    lastOperation = lastOperation
+      .then(() => (isStopped ? undefined : operation()))
+      .catch(crashReporter.reportError);
+  }
+
+  async function presentAlert(alert: AlertPayload): Promise<void> {
+    const isNew = await recordAlert(database, alert.id);
+    const isSilenced = getCachedWorker(queryClient)?.isAlertingEnabled === false;
+    if (!isNew || isSilenced || isStopped) {
+      return;
+    }
+    if (isAppInForeground()) {
+      observer.onForegroundAlert(alert);
+      if (alert.type === 'offer') {
+        playOfferHaptic();
+      }
+    }
+    await notifications.showNotification(alert);
+  }
+
+  async function withdrawOfferAlerts(openAlertIds: string[]): Promise<void> {
+    for (const alertId of await markOfferAlertsWithdrawn(database, openAlertIds)) {
+      observer.onAlertWithdrawn(alertId);
+      await notifications.cancelNotification(alertId);
+    }
+  }
+
+  function raiseAlert(alert: AlertPayload): void {
+    enqueueOperation(() => presentAlert(alert));
+  }
+
+  return {
+    raiseAlert,
+    setOfferAlerts(openAlerts) {
+      openAlerts.forEach(raiseAlert);
+      enqueueOperation(() => withdrawOfferAlerts(openAlerts.map(({ id }) => id)));
+    },
+    waitUntilIdle: () => lastOperation,
+    stop() {
+      isStopped = true;
+    },
+  };
+}
