@@ -13,6 +13,7 @@ export const colors = {
   headerGradient: ['#0369a1', '#0c4a6e'],
   headerCircle: '#ffffff0a',
   headerControl: '#ffffff1f',
+  ownMessage: '#0369a1',
 } as const;
 
 /** Accent colors. `tint` is `fill` at 15% opacity. */

@@ -1,8 +1,72 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { DiscardChangesGuard } from '@/components/feedback/DiscardChangesGuard';
+import { CategoryField } from '@/components/support/CategoryField';
+import { DescriptionField } from '@/components/support/DescriptionField';
+import { JobField } from '@/components/support/JobField';
+import { PhotosField } from '@/components/support/PhotosField';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTicketForm } from '@/hooks/support/useTicketForm';
+import type { ScreenProps } from '@/types/navigation';
 
-export function NewTicketScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="NewTicket" />}>{null}</Screen>;
+export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactElement {
+  const form = useTicketForm(route.params);
+  const { control, photoSelection, submission } = form;
+  const isFocused = useIsFocused();
+  const isLocked = form.isSubmitting || submission !== undefined;
+
+  // An effect, because the guard blocks navigation until it has rendered without changes.
+  useEffect(() => {
+    if (isFocused && submission?.unsavedFields.length === 0) {
+      navigation.replace('Ticket', { ticketId: submission.ticketId });
+    }
+  }, [isFocused, submission, navigation]);
+
+  const footer = submission?.unsavedFields.length ? (
+    <NoticeCard
+      icon="information-circle"
+      title="An earlier try reached support"
+      message={`The ticket may not have your later changes (${submission.unsavedFields.join(', ')}). Check it, and reply if something is missing.`}
+      action={{
+        label: 'View ticket',
+        onPress: () => navigation.replace('Ticket', { ticketId: submission.ticketId }),
+      }}
+    />
+  ) : (
+    <>
+      <FieldError message={form.errorMessage} />
+      <Button
+        label="Submit ticket"
+        isLoading={isLocked}
+        disabled={photoSelection.isPicking}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="New ticket"
+          subtitle="Tell us what happened"
+          onClose={navigation.goBack}
+        />
+      }
+      banner={<ConnectionBanner />}
+      footer={footer}
+    >
+      <CategoryField control={control} disabled={isLocked} />
+      <JobField control={control} disabled={isLocked} />
+      <DescriptionField control={control} disabled={isLocked} />
+      <PhotosField selection={photoSelection} disabled={isLocked} />
+      <DiscardChangesGuard hasChanges={form.hasChanges} />
+    </Screen>
+  );
 }

@@ -1,8 +1,51 @@
 import type { ReactElement } from 'react';
 
+import { PagedList } from '@/components/earnings/PagedList';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { TicketCard } from '@/components/support/TicketCard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTicketCounts, useTickets } from '@/hooks/support/useTickets';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatCount } from '@/utils/text';
 
 export function SupportScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Support" />}>{null}</Screen>;
+  const navigation = useAppNavigation();
+  const query = useTickets();
+  const counts = useTicketCounts();
+  const hasTickets = counts !== undefined && counts.totalCount > 0;
+  const subtitle = hasTickets
+    ? `${formatCount(counts.totalCount, 'ticket')} · ${counts.activeCount} active`
+    : 'Help with jobs, payments and the app';
+
+  return (
+    <Screen
+      isScrollable={!hasTickets}
+      onRefresh={query.refetch}
+      header={<ScreenHeader title="Support" subtitle={subtitle} />}
+      banner={<ConnectionBanner />}
+      footer={
+        <Button label="New ticket" icon="add" onPress={() => navigation.navigate('NewTicket')} />
+      }
+    >
+      {query.data === undefined && <QueryFallback query={query} />}
+      {query.data?.length === 0 && (
+        <EmptyState
+          icon="help-buoy"
+          title="No tickets"
+          message="Something wrong at a site, with a payment or in the app? Open a ticket and we’ll reply here."
+        />
+      )}
+      {hasTickets && (
+        <PagedList
+          query={query}
+          onRefresh={query.refetch}
+          renderItem={({ item }) => <TicketCard ticket={item} />}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { SummaryRow } from '@/components/ui/SummaryRow';
+import type { Ticket } from '@/types/models';
+import { formatDayAndTime } from '@/utils/dateFormats';
+import { APPEARANCE_BY_CATEGORY, BADGE_BY_TICKET_STATE } from '@/utils/tickets';
+
+export function TicketSummary({ ticket }: { ticket: Ticket }): ReactElement {
+  const { label, icon } = APPEARANCE_BY_CATEGORY[ticket.category];
+
+  return (
+    <SummaryRow
+      icon={icon}
+      title={label}
+      subtitle={formatDayAndTime(ticket.createdAt)}
+      trailing={<Badge {...BADGE_BY_TICKET_STATE[ticket.state]} />}
+    />
+  );
+}
