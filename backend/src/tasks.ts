@@ -1,4 +1,5 @@
 import type { Task } from './core/taskQueue.js';
+import { purgeExpiredCredentialsTask } from './modules/auth/credentialCleanup.service.js';
 import {
   expireExtensionTask,
   resumeExtensionExpiryTask,
@@ -12,4 +13,5 @@ export const MODULE_TASKS: Task[] = [
   expireExtensionTask,
   resumeExtensionExpiryTask,
   sendPushesTask,
+  purgeExpiredCredentialsTask,
 ];

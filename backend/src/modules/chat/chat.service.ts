@@ -12,6 +12,7 @@ import { getCustomerJob, getWorkerJob } from '../jobs/jobQueries.service.js';
 import type { JobRow } from '../jobs/jobs.model.js';
 import { getAssignedWorkerId } from '../jobs/jobs.rules.js';
 import { enqueuePushes } from '../push/push.service.js';
+import { lockSignedInWorkerRow } from '../workers/workers.service.js';
 import { chatThreads, messages, type MessageRow } from './chat.model.js';
 import { isChatOpen } from './chat.rules.js';
 import type { Message, MessageInput } from './chat.validation.js';
@@ -92,6 +93,8 @@ export function sendWorkerMessage(
 ): Promise<SendResult> {
   return runUnitOfWork(runtime, async (unit) => {
     const job = await lockWorkerJobRow(unit.transaction, workerId, jobId);
+    // An account deletion erases the worker's messages, so none may be stored after it.
+    await lockSignedInWorkerRow(unit.transaction, workerId);
     return addMessage(unit, job, 'worker', input);
   });
 }

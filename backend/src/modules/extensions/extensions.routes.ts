@@ -42,7 +42,7 @@ extensionRoutes.openapi(
     path: '/api/customer/extensions/{id}/decision',
     summary: 'Approve or reject an extension',
     description:
-      'Repeating a decision changes nothing. The opposite decision, or an approval after `expiresAt`, is 409 `extension_decided`.',
+      'Repeating a decision changes nothing. Refusal: 409 `extension_decided` for the opposite decision, and for either one once `expiresAt` has passed without an approval.',
     request: { params: idParamsSchema, body: defineJsonBody(extensionDecisionSchema) },
     responses: {
       200: defineJsonResponse(extensionSchema, 'The extension'),

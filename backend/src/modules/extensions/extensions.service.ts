@@ -148,8 +148,13 @@ export function decideExtension(
     const job = await lockJobRow(transaction, jobId);
     // Read again, because the state may have changed during the wait for the lock.
     const row = await getExtensionRow(transaction, extensionId);
-    const extension = serializeExtension(row, await getDatabaseTime(transaction));
+    const now = await getDatabaseTime(transaction);
+    const extension = serializeExtension(row, now);
 
+    if (extension.state === 'rejected' && extension.expiresAt <= now) {
+      const expiresAt = extension.expiresAt.toISOString();
+      throw new ProblemError('extension_decided', `Extension ${row.id} expired at ${expiresAt}`);
+    }
     if (extension.state === decision) {
       return extension;
     }

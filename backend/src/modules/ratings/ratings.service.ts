@@ -11,7 +11,7 @@ import { ratings } from './ratings.model.js';
 import type { Rating, RatingInput } from './ratings.validation.js';
 
 /** Recomputes from all ratings, because adjusting the rounded average would accumulate error. */
-async function updateWorkerRating(transaction: Executor, workerId: string): Promise<void> {
+export async function updateWorkerRating(transaction: Executor, workerId: string): Promise<void> {
   // Locked before the query, so that it sees a concurrent rating of the worker's other job.
   await lockWorkerRow(transaction, workerId);
   const summary = getOnlyRow(

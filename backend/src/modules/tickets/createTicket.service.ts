@@ -4,7 +4,7 @@ import { getOnlyRow } from '../../core/database.js';
 import type { Runtime } from '../../core/runtime.js';
 import { runUnitOfWork } from '../../core/unitOfWork.js';
 import { getWorkerJob } from '../jobs/jobQueries.service.js';
-import { lockWorkerRow } from '../workers/workers.service.js';
+import { lockSignedInWorkerRow } from '../workers/workers.service.js';
 import { encodePhotos } from './photoEncoding.js';
 import { publishTicket } from './ticketChanges.service.js';
 import { getTicket } from './ticketQueries.service.js';
@@ -25,7 +25,7 @@ export async function createTicket(
     const { transaction } = unit;
     const access = getWorkerAccess(workerId);
     // The lock serializes repeats of one clientId.
-    await lockWorkerRow(transaction, workerId);
+    await lockSignedInWorkerRow(transaction, workerId);
     const [storedRow] = await transaction
       .select({ id: tickets.id })
       .from(tickets)

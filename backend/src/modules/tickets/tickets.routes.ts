@@ -27,12 +27,16 @@ import {
 
 const MAX_FORM_BYTES = MAX_PHOTO_COUNT * MAX_PHOTO_BYTES + MAX_JSON_BYTES;
 
+const uploadAudience: typeof workerAudience = {
+  ...workerAudience,
+  middleware: [authenticateWorker, limitBodySize(MAX_FORM_BYTES)],
+};
+
 export const ticketRoutes = createRouter();
 
 ticketRoutes.openapi(
   createRoute({
-    ...workerAudience,
-    middleware: [authenticateWorker, limitBodySize(MAX_FORM_BYTES)] as const,
+    ...uploadAudience,
     method: 'post',
     path: '/api/tickets',
     summary: 'Open a support ticket',
