@@ -19,7 +19,7 @@ interface BackendProcess {
   stop(): Promise<void>;
 }
 
-export async function startBackendProcess(timeZone?: string): Promise<BackendProcess> {
+export async function startBackendProcess(timeZone: string): Promise<BackendProcess> {
   const childProcess = fork('dev/e2eMain.ts', {
     cwd: BACKEND_DIRECTORY,
     env: { ...process.env, TZ: timeZone },

@@ -14,10 +14,18 @@ interface TestFixtures {
   openApp(options?: AppOptions): Promise<App>;
 }
 
-export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
+interface WorkerFixtures {
+  /** The time zone in which the backend seeds the test worker's history. */
+  backendTimeZone: string;
+  backend: Backend;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  backendTimeZone: ['America/New_York', { scope: 'worker', option: true }],
+
   backend: [
-    async ({}, provideFixture, { project }) => {
-      const backendProcess = await startBackendProcess(project.use.timezoneId);
+    async ({ backendTimeZone }, provideFixture) => {
+      const backendProcess = await startBackendProcess(backendTimeZone);
       const pool = new Pool({ connectionString: backendProcess.settings.databaseUrl, max: 1 });
       await provideFixture(connectBackend(backendProcess.settings, pool));
       await pool.end();
