@@ -17,8 +17,10 @@ export function JobScreen(): ReactElement {
   const job = jobQuery.data;
 
   if (job) {
+    // A new key scrolls back to the top, where the new step or the lock is shown.
+    const viewKey = `${job.id} ${job.state} ${job.lockedAt}`;
     return isJobActive(job) ? (
-      <ActiveJobView key={job.id} job={job} onRefresh={jobQuery.refetch} />
+      <ActiveJobView key={viewKey} job={job} onRefresh={jobQuery.refetch} />
     ) : (
       <FinishedJobView job={job} />
     );

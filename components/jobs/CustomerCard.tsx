@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -25,10 +26,10 @@ export function CustomerCard({ job }: { job: Job }): ReactElement {
         subtitle="Customer"
         trailing={
           canShowRoute(job) && (
-            <Button
+            <IconButton
               label="View map"
-              variant="text"
-              trailingIcon="chevron-forward"
+              icon="map-outline"
+              variant="inset"
               onPress={() => navigation.navigate('Route', { jobId })}
             />
           )

@@ -2,39 +2,30 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { SummaryRow } from '@/components/ui/SummaryRow';
-import { useLocationAccess } from '@/hooks/device/useLocationAccess';
-import { canReadPosition } from '@/hooks/jobs/useWatchedPosition';
-import { useServices } from '@/hooks/useAppRuntime';
+import { useAccessLevel } from '@/hooks/device/useLocationAccess';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { canReadPosition } from '@/services/location/locationAccess';
 
-/** Says why there is no position, with the action that restores it. */
+/** Says why there is no position. */
 export function PositionNotice(): ReactElement {
-  const { location, systemSettings } = useServices();
-  const { data: access, refetch } = useLocationAccess();
+  const navigation = useAppNavigation();
+  const accessLevel = useAccessLevel();
 
-  async function requestPermission(): Promise<void> {
-    await location.requestForegroundPermission();
-    await refetch();
-  }
-
-  if (access === undefined || canReadPosition(access)) {
+  if (accessLevel === undefined || canReadPosition(accessLevel)) {
     return <SummaryRow title="Finding your position…" subtitle="GPS can be slow indoors." />;
   }
-  const canPrompt = access.isServiceEnabled && access.permission === 'undetermined';
-  const openSettings = access.isServiceEnabled
-    ? systemSettings.openAppSettings
-    : systemSettings.openLocationSettings;
-
   return (
     <SummaryRow
-      title={access.isServiceEnabled ? 'Location needed' : 'Location is off'}
+      title="Location needed"
       titleColor="warning"
       subtitle="It shows your route."
       trailing={
         <Button
-          label={canPrompt ? 'Allow location' : 'Open settings'}
+          label="Turn on"
+          aria-label="Turn on location"
           variant="warning"
           isCompact
-          onPress={canPrompt ? requestPermission : openSettings}
+          onPress={() => navigation.navigate('LocationAccess')}
         />
       }
     />

@@ -1,27 +1,19 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
-import { useLocationAccess } from '@/hooks/device/useLocationAccess';
+import { useAccessLevel } from '@/hooks/device/useLocationAccess';
 import { useServices } from '@/hooks/useAppRuntime';
-import type { LocationAccess, Unsubscribe } from '@/services/appServices';
+import { useAppState } from '@/hooks/useAppState';
+import { canReadPosition } from '@/services/location/locationAccess';
 import type { Position } from '@/types/geo';
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-export function canReadPosition({ permission, isServiceEnabled }: LocationAccess): boolean {
-  return isServiceEnabled && (permission === 'foreground' || permission === 'background');
-}
 
 /** The live position. It is null without access, and from a return to the app until the next fix. */
 export function useWatchedPosition(): Position | null {
   const { location, crashReporter } = useServices();
-  const { data: access } = useLocationAccess();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  const accessLevel = useAccessLevel();
+  const appState = useAppState();
   const [position, setPosition] = useState<Position | null>(null);
-  const isWatching = access !== undefined && canReadPosition(access) && appState !== 'background';
+  const isWatching =
+    accessLevel !== undefined && canReadPosition(accessLevel) && appState !== 'background';
 
   useEffect(() => {
     if (!isWatching) {

@@ -3,6 +3,7 @@ import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 
 import type { AppServices, NotificationService, Unsubscribe } from '@/services/appServices';
 import { getCachedCurrentJob } from '@/services/queries/jobQueries';
+import { watchQueryData } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 import { getCachedWorker } from '@/services/queries/workerQueries';
 import { isJobRunning } from '@/utils/jobState';
@@ -30,8 +31,6 @@ const REMINDERS: Reminder[] = [
     minutesBeforeEnd: 0,
   },
 ];
-
-const WATCHED_KEY_PREFIXES: unknown[] = [...queryKeys.currentJob, ...queryKeys.worker];
 
 async function updateReminder(
   queryClient: QueryClient,
@@ -66,10 +65,10 @@ export function startPaidTimeReminders(
   }
 
   updateReminders();
-  return queryClient.getQueryCache().subscribe((event) => {
-    const hasNewData = event.type === 'updated' && event.action.type === 'success';
-    if (hasNewData && WATCHED_KEY_PREFIXES.includes(event.query.queryKey[0])) {
-      updateReminders();
-    }
-  });
+  const stopWatchingJob = watchQueryData(queryClient, queryKeys.currentJob, updateReminders);
+  const stopWatchingWorker = watchQueryData(queryClient, queryKeys.worker, updateReminders);
+  return () => {
+    stopWatchingJob();
+    stopWatchingWorker();
+  };
 }
