@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
 import type { MiddlewareHandler } from 'hono';
 
 import { createApp } from './app.js';
+import { createDrainableServer } from './core/httpServer.js';
 import { createWorkerRateLimiter } from './core/limits.js';
 import { createRealtime } from './core/realtime.js';
 import type { Runtime, ServerDependencies } from './core/runtime.js';
@@ -37,7 +37,9 @@ export async function startServer(
   const handleRequest = getRequestListener((request, { incoming }) =>
     app.fetch(request, { incoming, runtime }),
   );
-  const httpServer = createServer((request, response) => void handleRequest(request, response));
+  const { httpServer, drainConnections } = createDrainableServer(
+    (request, response) => void handleRequest(request, response),
+  );
   const authentication = {
     findWorkerIdByToken: (token: string) => findWorkerIdByToken(database, token),
   };
@@ -55,6 +57,7 @@ export async function startServer(
     await startTaskRunner(runtime, [deliverWebhookTask], WEBHOOK_CONCURRENCY),
   ];
 
+  await runtime.realtime.ready;
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
   return {
@@ -62,6 +65,7 @@ export async function startServer(
     runtime,
     async close() {
       await Promise.all(taskRunners.map((runner) => runner.stop()));
+      drainConnections();
       await runtime.realtime.close();
     },
   };

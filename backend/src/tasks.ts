@@ -1,3 +1,4 @@
+import { purgeFailedTasksTask, unlockAbandonedTasksTask } from './core/taskMaintenance.js';
 import type { Task } from './core/taskQueue.js';
 import { purgeExpiredCredentialsTask } from './modules/auth/credentialCleanup.service.js';
 import {
@@ -5,6 +6,7 @@ import {
   resumeExtensionExpiryTask,
 } from './modules/extensions/extensions.service.js';
 import { redispatchJobTask, resumeDispatchTask } from './modules/offers/dispatch.service.js';
+import { purgeOldOffersTask } from './modules/offers/offerCleanup.service.js';
 import { sendPushesTask } from './modules/push/push.service.js';
 
 export const MODULE_TASKS: Task[] = [
@@ -14,4 +16,7 @@ export const MODULE_TASKS: Task[] = [
   resumeExtensionExpiryTask,
   sendPushesTask,
   purgeExpiredCredentialsTask,
+  purgeOldOffersTask,
+  unlockAbandonedTasksTask,
+  purgeFailedTasksTask,
 ];

@@ -3,13 +3,13 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
+import { createPool } from './connectionPool.js';
 import { createOutageError } from './errors.js';
-import { logError } from './logger.js';
 
 const REQUEST_POOL_SIZE = 16;
-const CONNECTION_TIMEOUT_MS = 10_000;
-// Connection exception, insufficient resources, operator intervention, not accepting connections.
-const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57|55000)/;
+// Connection exception, insufficient resources, operator intervention, not accepting connections,
+// idle transaction timeout.
+const OUTAGE_SQLSTATE_PATTERN = /^(08|53|57|55000|25P03)/;
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
@@ -17,21 +17,6 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The database or a transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
-
-export function createPool(connectionString: string, maxSize: number): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString,
-    max: maxSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
-  // An 'error' event without a listener ends the process. The pool listens on idle clients only.
-  pool.on('error', (error) => logError('Idle database connection failed', error));
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logError('Database connection failed', error));
-  });
-  return pool;
-}
 
 export function createDatabase(connectionString: string): Database {
   return drizzle(createPool(connectionString, REQUEST_POOL_SIZE), DRIZZLE_CONFIG);

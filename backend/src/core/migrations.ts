@@ -4,13 +4,13 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 
-import { createPool } from './database.js';
+import { createPool } from './connectionPool.js';
 import { taskQueueLogger } from './taskQueue.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const pool = createPool(databaseUrl, 2);
+  const pool = createPool(databaseUrl, 2, {});
   const client = await pool.connect();
   try {
     // Concurrent Drizzle migrations race. PostgreSQL releases the lock when the connection closes.

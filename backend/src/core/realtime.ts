@@ -1,16 +1,12 @@
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
-import { createPool } from './database.js';
 import { MAX_JSON_BYTES } from './limits.js';
 import { logError } from './logger.js';
+import { createRealtimeAdapter } from './realtimeAdapter.js';
 import { hashToken } from './secrets.js';
-
-// One client listens and one publishes. A second publisher would reorder events.
-const ADAPTER_POOL_SIZE = 2;
 
 interface SocketData {
   workerId: string;
@@ -20,11 +16,13 @@ interface SocketData {
 export type WorkerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
 export interface Realtime {
+  /** Resolves once this process receives the events of other processes. */
+  ready: Promise<unknown>;
   emitToWorker(workerId: string, eventName: string, payload: object): void;
   /** Closes the session's sockets in every backend process. */
   disconnectSession(tokenHash: string): void;
   onConnection(listener: (socket: WorkerSocket) => void): void;
-  /** Closes every socket, then the HTTP server once its requests have finished. */
+  /** Closes every socket, then the HTTP server once its connections have ended. */
   close(): Promise<void>;
 }
 
@@ -32,19 +30,6 @@ interface RealtimeOptions {
   httpServer: HttpServer;
   databaseUrl: string;
   findWorkerIdByToken: (token: string) => Promise<string | undefined>;
-}
-
-function createAdapterPool(databaseUrl: string): pg.Pool {
-  const pool = createPool(databaseUrl, ADAPTER_POOL_SIZE);
-  // The adapter never releases its LISTEN client after a dropped connection, exhausting the pool.
-  pool.on('connect', (client) => {
-    client.on('end', () => {
-      if (client.listenerCount('notification') > 0) {
-        client.release(true);
-      }
-    });
-  });
-  return pool;
 }
 
 function getWorkerRoom(workerId: string): string {
@@ -65,18 +50,24 @@ async function joinRooms(socket: WorkerSocket, options: RealtimeOptions): Promis
 }
 
 export function createRealtime(options: RealtimeOptions): Realtime {
-  const pool = createAdapterPool(options.databaseUrl);
+  const adapter = createRealtimeAdapter(options.databaseUrl);
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>(
     options.httpServer,
     {
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: MAX_JSON_BYTES,
-      adapter: createAdapter(pool, {
-        errorHandler: (error) => logError('Socket.IO adapter failed', error),
-      }),
+      adapter: adapter.adapterFactory,
     },
   );
+
+  // Events and sign-outs that other processes published while LISTEN was down are lost. Closing
+  // the transport makes each app reconnect, which authenticates it again and refetches its data.
+  adapter.events.on('listen', () => {
+    for (const socket of io.sockets.sockets.values()) {
+      socket.conn.close();
+    }
+  });
 
   // Socket.IO sends the error's message to the client, so the message is the problem code.
   io.use((socket, next) => {
@@ -107,13 +98,14 @@ export function createRealtime(options: RealtimeOptions): Realtime {
   });
 
   return {
+    ready: once(adapter.events, 'listen'),
     emitToWorker: (workerId, eventName, payload) =>
       io.to(getWorkerRoom(workerId)).emit(eventName, payload),
     disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
     onConnection: (listener) => io.on('connection', listener),
     async close() {
       await io.close();
-      await pool.end();
+      await adapter.close();
     },
   };
 }

@@ -1,17 +1,19 @@
 import { sql } from 'drizzle-orm';
 import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
 
-import { createPool, type Executor } from './database.js';
+import { createPool } from './connectionPool.js';
+import type { Executor } from './database.js';
 import { describeError, logError, logger } from './logger.js';
 import type { Runtime } from './runtime.js';
 
 const POLL_INTERVAL_MS = 500;
 const RUNNER_POOL_SIZE = 4;
+const SHUTDOWN_ABORT_DELAY_MS = 1000;
 
 export interface Task {
   name: string;
   /** May run late or more than once, so it rechecks the stored state. */
-  run(runtime: Runtime, payload: unknown): Promise<void>;
+  run(runtime: Runtime, payload: unknown, shutdownSignal?: AbortSignal): Promise<void>;
   /** A cron pattern. A scheduled task also runs once at startup. */
   schedule?: string;
 }
@@ -24,7 +26,7 @@ interface EnqueueOptions {
 }
 
 export interface TaskRunner {
-  /** Waits for the running tasks. */
+  /** Waits for the running tasks, and aborts their `shutdownSignal` if they are slow. */
   stop(): Promise<void>;
 }
 
@@ -51,8 +53,13 @@ export async function enqueueTask(
     )`);
 }
 
-async function runTask(runtime: Runtime, task: Task, payload: unknown): Promise<void> {
-  await task.run(runtime, payload).catch((error: unknown) => {
+async function runTask(
+  runtime: Runtime,
+  task: Task,
+  payload: unknown,
+  shutdownSignal: AbortSignal,
+): Promise<void> {
+  await task.run(runtime, payload, shutdownSignal).catch((error: unknown) => {
     logError('Task failed', error, { taskName: task.name });
     // graphile-worker logs and stores the message, and the original one may quote bound values.
     throw new Error(`Task ${task.name} failed with ${describeError(error).type}`);
@@ -67,7 +74,8 @@ export async function startTaskRunner(
   const taskList: TaskList = {};
   const cronItems = [];
   for (const task of tasks) {
-    taskList[task.name] = (payload) => runTask(runtime, task, payload);
+    taskList[task.name] = (payload, { abortSignal }) =>
+      runTask(runtime, task, payload, abortSignal);
     if (task.schedule !== undefined) {
       cronItems.push({ task: task.name, match: task.schedule });
       await enqueueTask(runtime.database, task.name, {}, { key: task.name });
@@ -82,6 +90,7 @@ export async function startTaskRunner(
     concurrency,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
     logger: taskQueueLogger,
   });
   return {

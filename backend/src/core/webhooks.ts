@@ -27,30 +27,54 @@ class WebhookStatusError extends Error {
   }
 }
 
-export const deliverWebhookTask: Task = {
-  name: 'deliver_webhook',
-  async run({ config }, payload) {
-    if (config.WEBHOOK_URL === undefined || config.WEBHOOK_SECRET === undefined) {
-      return;
-    }
-    const { webhookId, body } = deliverySchema.parse(payload);
-    const sentAt = new Date();
-    const response = await fetch(config.WEBHOOK_URL, {
+class WebhookTimeoutError extends Error {
+  constructor() {
+    super(`WEBHOOK_URL did not answer within ${DELIVERY_TIMEOUT_MS} ms`);
+  }
+}
+
+async function postWebhook(
+  url: string,
+  request: RequestInit,
+  shutdownSignal?: AbortSignal,
+): Promise<void> {
+  // shutdownSignal lives as long as the process, so each request removes its listener.
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(() => controller.abort(new WebhookTimeoutError()), DELIVERY_TIMEOUT_MS);
+  shutdownSignal?.addEventListener('abort', abortRequest);
+  try {
+    const response = await fetch(url, {
+      ...request,
       method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        'webhook-id': webhookId,
-        'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-        'webhook-signature': new Webhook(config.WEBHOOK_SECRET).sign(webhookId, sentAt, body),
-      },
-      body,
       redirect: 'manual',
-      signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
+      signal: controller.signal,
     });
     await response.body?.cancel();
     if (!response.ok) {
       throw new WebhookStatusError(response.status);
     }
+  } finally {
+    clearTimeout(timer);
+    shutdownSignal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+export const deliverWebhookTask: Task = {
+  name: 'deliver_webhook',
+  async run({ config }, payload, shutdownSignal) {
+    if (config.WEBHOOK_URL === undefined || config.WEBHOOK_SECRET === undefined) {
+      return;
+    }
+    const { webhookId, body } = deliverySchema.parse(payload);
+    const sentAt = new Date();
+    const headers = {
+      'content-type': 'application/json',
+      'webhook-id': webhookId,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+      'webhook-signature': new Webhook(config.WEBHOOK_SECRET).sign(webhookId, sentAt, body),
+    };
+    await postWebhook(config.WEBHOOK_URL, { headers, body }, shutdownSignal);
   },
 };
 

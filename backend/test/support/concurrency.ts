@@ -16,7 +16,7 @@ export function countOutcomes(responses: { status: number; body: { code?: string
   return countByOutcome;
 }
 
-async function waitForBlockedQueries(queryCount: number) {
+export async function waitForBlockedQueries(queryCount: number) {
   const query = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   await expect.poll(() => queryRows(query)).toHaveLength(queryCount);
 }

@@ -1,0 +1,39 @@
+import { createServer, type RequestListener, type Server, type ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
+
+// Longer than the 60 s for which proxies reuse a connection, or they would race its closing.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+interface DrainableServer {
+  httpServer: Server;
+  /** Closes each connection as soon as it has no response in flight. */
+  drainConnections: () => void;
+}
+
+/** `httpServer.close()` alone waits for keep-alive clients and for phones that have lost signal. */
+export function createDrainableServer(handleRequest: RequestListener): DrainableServer {
+  const lastResponseByConnection = new Map<Socket, ServerResponse | undefined>();
+
+  const httpServer = createServer((request, response) => {
+    lastResponseByConnection.set(request.socket, response);
+    handleRequest(request, response);
+  });
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.on('connection', (connection) => {
+    lastResponseByConnection.set(connection, undefined);
+    connection.on('close', () => lastResponseByConnection.delete(connection));
+  });
+
+  function drainConnections(): void {
+    for (const [connection, response] of lastResponseByConnection) {
+      if (response === undefined || response.writableFinished) {
+        connection.destroy();
+      } else {
+        response.shouldKeepAlive = false;
+        response.once('finish', () => connection.destroySoon());
+      }
+    }
+  }
+
+  return { httpServer, drainConnections };
+}
