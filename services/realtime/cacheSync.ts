@@ -3,8 +3,16 @@ import { storeMessage } from '@/services/queries/messageQueries';
 import { closeOffer, storeOffer } from '@/services/queries/offerQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
+import { refreshTickets } from '@/services/queries/ticketQueries';
 
 import type { WorkerSocket } from './workerSocket';
+
+const SOCKET_UPDATED_PREFIXES: unknown[] = [
+  ...queryKeys.offers,
+  ...queryKeys.currentJob,
+  ...queryKeys.messages,
+  ...queryKeys.tickets,
+];
 
 /** `extension:update` needs no handler: the backend sends `job:update` with it. */
 export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket): void {
@@ -12,18 +20,18 @@ export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket)
 
   // Delivery is at most once, so anything may have changed while the socket was down.
   socket.on('connect', async () => {
-    // Invalidation reuses a first fetch that is in flight, and its reply may lack a new offer.
-    await queryClient.cancelQueries({ queryKey: queryKeys.offers, type: 'active' });
+    // Invalidation reuses a first fetch that is in flight, and its reply may predate the connection.
+    await queryClient.cancelQueries({
+      type: 'active',
+      predicate: ({ queryKey: [prefix] }) => SOCKET_UPDATED_PREFIXES.includes(prefix),
+    });
     await queryClient.invalidateQueries();
   });
 
   socket.on('offer:new', (offer) => storeOffer(queryClient, offer));
   socket.on('offer:taken', ({ jobId }) => closeOffer(queryClient, jobId, 'taken'));
   socket.on('job:update', (job) => storeJob(queryClient, job));
-  socket.on(
-    'ticket:update',
-    () => void queryClient.invalidateQueries({ queryKey: queryKeys.tickets }),
-  );
+  socket.on('ticket:update', () => void refreshTickets(queryClient));
   socket.on('chat:message', (message) => {
     storeMessage(queryClient, message);
     if (message.author === 'customer') {

@@ -15,6 +15,7 @@ import { startLocationReporter, type LocationReporter } from '@/services/locatio
 import { sendChatMessage, type PendingMessage } from '@/services/outbox/chatMessages';
 import { openOutbox, type Outbox } from '@/services/outbox/outbox';
 import { sendStatusChange, type StatusChange } from '@/services/outbox/statusChanges';
+import { storeRefusedMessage } from '@/services/queries/messageQueries';
 import { scheduleOfferExpiry } from '@/services/queries/offerQueries';
 import { createQueryClient, type QueryContext } from '@/services/queries/queryClient';
 import { syncCacheWithSocket } from '@/services/realtime/cacheSync';
@@ -84,7 +85,10 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     queueName: 'chat',
     database,
     sendEntry: (message) => sendChatMessage(socket, queryClient, message),
-    onRejected: observer.onMessageRejected,
+    onRejected(message, error) {
+      storeRefusedMessage(queryClient, message);
+      observer.onMessageRejected(message, error);
+    },
   });
 
   function flushOutboxes(): void {
