@@ -19,10 +19,12 @@ interface ExtensionPreviewProps {
 export function ExtensionPreview({ job, option }: ExtensionPreviewProps): ReactElement {
   const { currency, category, maxBillableMinutes } = job;
   const { minutes, charge, maxSubtotal } = option;
+  const [latestExtension] = job.extensions;
+  const followsDecision = latestExtension !== undefined && latestExtension.state !== 'pending';
 
   return (
     <>
-      <SectionHeader title="If approved" />
+      <SectionHeader title={followsDecision ? 'If a new request is approved' : 'If approved'} />
       <Card>
         <DetailRow label="Paid-time limit" value={`${maxBillableMinutes + minutes} min`} />
         <DetailRow label="Paid time ends" value={formatTime(getPaidTimeEndMs(job, minutes))} />

@@ -33,11 +33,13 @@ function getStatusContent(job: Job): ComponentProps<typeof SummaryRow> {
 /** The current step of a job that has not started yet. */
 export function JobStatusCard({ job }: { job: Job }): ReactElement {
   const isPending = useHasPendingTransition(job.id);
+  const content = getStatusContent(job);
 
   return (
     <Card>
       <SummaryRow
-        {...getStatusContent(job)}
+        {...content}
+        subtitle={isPending ? 'Saved on this phone' : content.subtitle}
         trailing={isPending && <Badge label="Pending" tone="warning" icon="time-outline" />}
       />
     </Card>

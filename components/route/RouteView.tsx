@@ -47,7 +47,8 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
         <RouteTopBar job={job} />
         <ConnectionBanner />
         <View style={styles.mapControls}>
-          {hasTiles ? (
+          {!hasTiles && <MapFailureNotice site={site} position={position} />}
+          {hasTiles && position !== null && (
             <View style={styles.cameraButton}>
               <IconButton
                 icon={isFollowing ? 'expand-outline' : 'locate'}
@@ -55,8 +56,6 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
                 onPress={() => setCameraMode(isFollowing ? 'overview' : 'follow')}
               />
             </View>
-          ) : (
-            <MapFailureNotice site={site} position={position} />
           )}
         </View>
       </View>
