@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, FIXED_SHAPE_FONT_SCALE, spacing } from '@/constants/theme';
 import { useEarnings } from '@/hooks/earnings/useEarnings';
+import { useOfferReadiness } from '@/hooks/home/useOfferReadiness';
 import { useNow } from '@/hooks/useNow';
 import { useWorker } from '@/hooks/worker/useWorker';
 import { formatDate } from '@/utils/dateFormats';
 import { formatMoney } from '@/utils/money';
 
 const DATE_CHECK_INTERVAL_MS = 30_000;
-const TONE_BY_STATUS = { offline: 'neutral', online: 'success', busy: 'warning' } as const;
+// In a lower window the totals shrink, to leave more room for the offers.
+const COMPACT_WINDOW_HEIGHT = 640;
 
 function DailyTotal({ label, value }: { label: string; value?: string | number }): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const textLimits = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE };
   return (
     <View accessible aria-label={`${label}: ${value ?? 'not loaded'}`} style={styles.total}>
       <AppText variant="secondary" color="headerSubtitle" {...textLimits}>
         {label}
       </AppText>
-      <AppText variant="display" adjustsFontSizeToFit {...textLimits}>
+      <AppText variant={isCompact ? 'heading' : 'display'} adjustsFontSizeToFit {...textLimits}>
         {value ?? '–'}
       </AppText>
     </View>
@@ -32,13 +35,15 @@ export function HomeHeader(): ReactElement {
   const { name, status } = useWorker();
   const today = new Date(useNow(DATE_CHECK_INTERVAL_MS));
   const { data: earnings } = useEarnings('day', today);
+  const { readiness } = useOfferReadiness();
+  const onlineTone = status === 'online' && readiness === 'ready' ? 'success' : 'warning';
   const [firstName] = name.split(/\s/);
 
   return (
     <ScreenHeader
       title={`Hi, ${firstName}`}
       subtitle={formatDate(today, 'weekdayMonthDay')}
-      leading={<Avatar name={name} statusTone={TONE_BY_STATUS[status]} />}
+      leading={<Avatar name={name} statusTone={status === 'offline' ? 'neutral' : onlineTone} />}
     >
       <View style={styles.totals}>
         <DailyTotal

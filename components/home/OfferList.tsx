@@ -18,7 +18,7 @@ import { LocationNotice, NotificationNotice } from './PermissionNotices';
 
 function getEmptyMessage({ status, radiusKm }: Worker): string {
   return {
-    offline: `Go online and jobs within ${radiusKm} km will appear here.`,
+    offline: `Go online to see jobs within ${radiusKm} km.`,
     online: `New jobs within ${radiusKm} km will appear here.`,
     busy: 'Offers start again when your job ends.',
   }[status];
@@ -42,6 +42,7 @@ export function OfferList(): ReactElement {
       keyExtractor={(offer) => offer.id}
       renderItem={renderOffer}
       refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
       showsVerticalScrollIndicator={false}
       // By default the list keeps its rows in place, which would insert a new offer out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -78,5 +79,6 @@ export function OfferList(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  empty: { paddingTop: spacing.md },
+  content: { flexGrow: 1 },
+  empty: { flexGrow: 1, paddingTop: spacing.md },
 });

@@ -82,7 +82,7 @@ export function OnlineToggle(): ReactElement {
       return <StatusLine>You’re offline · waiting to send</StatusLine>;
     }
     if (readiness === 'denied' || readiness === 'services_off') {
-      return <StatusLine>You’re offline · allow location to go online</StatusLine>;
+      return <StatusLine>Allow location to go online</StatusLine>;
     }
     return <StatusLine>You’re offline · location isn’t shared</StatusLine>;
   }

@@ -12,7 +12,7 @@ import { useOfferResponse } from '@/hooks/offers/useOfferResponse';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Offer } from '@/types/models';
 
-type ClosedResponse = Exclude<Offer['response'], 'pending'>;
+type ClosedResponse = Exclude<Offer['response'], 'pending'> | 'unconfirmed';
 
 const NOTICE_BY_RESPONSE: Record<ClosedResponse, ComponentProps<typeof NoticeCard>> = {
   taken: {
@@ -24,6 +24,11 @@ const NOTICE_BY_RESPONSE: Record<ClosedResponse, ComponentProps<typeof NoticeCar
     icon: 'time',
     title: 'Offer expired',
     message: 'If nobody takes the job, you may be offered it again.',
+  },
+  unconfirmed: {
+    icon: 'cloud-offline',
+    title: 'Accept not confirmed',
+    message: 'If it got through, the job opens as soon as you’re connected.',
   },
   declined: {
     icon: 'remove-circle',

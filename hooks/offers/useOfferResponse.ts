@@ -13,8 +13,11 @@ import type { Offer } from '@/types/models';
 import { isJobActive } from '@/utils/jobState';
 
 interface OfferResponse {
-  /** `assigned` means that the offer's job is this worker's active job. */
-  state: Offer['response'] | 'assigned';
+  /**
+   * `assigned`: the offer's job is this worker's active job.
+   * `unconfirmed`: the countdown ended after an accept that got no reply and may have won.
+   */
+  state: Offer['response'] | 'assigned' | 'unconfirmed';
   isAccepting: boolean;
   isDeclining: boolean;
   errorMessage: string | null;
@@ -24,7 +27,7 @@ interface OfferResponse {
 
 export function useOfferResponse(offer: Offer): OfferResponse {
   const { api, queryClient, statusOutbox } = useSession();
-  const { data: currentJob } = useCurrentJob();
+  const { data: currentJob, isError: isAssignmentUnknown } = useCurrentJob();
   const params = { path: { id: offer.id } };
   const mutationKey = [...queryKeys.offers, offer.id];
 
@@ -67,6 +70,9 @@ export function useOfferResponse(offer: Offer): OfferResponse {
   function getState(): OfferResponse['state'] {
     if (currentJob?.id === offer.jobId) {
       return isJobActive(currentJob) ? 'assigned' : 'accepted';
+    }
+    if (offer.response === 'expired' && isRetryableError(acceptance.error) && isAssignmentUnknown) {
+      return 'unconfirmed';
     }
     // An accept that is in flight at the deadline may still win.
     return acceptance.isPending && offer.response !== 'taken' ? 'pending' : offer.response;
