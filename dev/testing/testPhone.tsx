@@ -4,6 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/app/App';
 import { createAppRuntime } from '@/app/createAppRuntime';
 import type { AppRuntime } from '@/hooks/useAppRuntime';
+import type { SessionManager } from '@/services/session/sessionManager';
 import type { WorkerSession } from '@/services/session/workerSession';
 import { claimLocalData, openLocalDatabase } from '@/services/storage/localDatabase';
 import { useConnectivityStore } from '@/stores/connectivityStore';
@@ -23,6 +24,7 @@ export interface TestPhone {
   /** Starts and renders the app. A second call is a relaunch after a kill. */
   launchApp(): Promise<void>;
   getSession(): WorkerSession;
+  getSessionManager(): SessionManager;
   /** Resolves once the socket is connected and no query is fetching. */
   waitUntilSynchronized(): Promise<void>;
   setSignal(hasSignal: boolean): void;
@@ -32,6 +34,11 @@ export interface TestPhone {
 }
 
 const cleanupCallbacks: (() => Promise<void>)[] = [];
+
+// Replies and socket events arrive over real connections at any moment, so act() cannot wrap them.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 afterEach(async () => {
   for (const cleanUp of cleanupCallbacks.splice(0)) {
@@ -100,6 +107,12 @@ export async function createTestPhone(serverState: Partial<ServerState> = {}): P
     server,
     services,
     getSession,
+    getSessionManager() {
+      if (runtime === undefined) {
+        throw new Error('Call launchApp or launchHeadless before getSessionManager');
+      }
+      return runtime.sessionManager;
+    },
     dumpDatabase: () => dumpDatabase(services),
     async launchHeadless() {
       await startRuntime();

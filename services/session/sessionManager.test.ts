@@ -1,8 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildJob, STREET } from '@/dev/fakes/server/records';
-import { createTestPhone, launchTestApp } from '@/dev/testing/testPhone';
+import { buildJob, buildOffer, buildWorker, STREET } from '@/dev/fakes/server/records';
+import { launchOnlineSession } from '@/dev/testing/onlinePhone';
+import { createTestPhone, launchTestApp, type TestPhone } from '@/dev/testing/testPhone';
 import { useSessionStore } from '@/stores/sessionStore';
+
+async function expireWithQueuedChange(phone: TestPhone) {
+  phone.server.state.token = 'another-token';
+  await phone.getSession().statusOutbox.enqueue({ type: 'go_offline' });
+  await waitFor(async () => expect(await phone.services.tokenStore.getToken()).toBeNull());
+}
+
+async function signInAndFlush(phone: TestPhone) {
+  await phone.getSessionManager().startSession(phone.server.state);
+  await phone.getSession().statusOutbox.flush();
+}
 
 it('signs out when the backend answers 401', async () => {
   const phone = await launchTestApp();
@@ -40,4 +52,84 @@ it("erases the job's street from SQLite when the job ends", async () => {
   phone.server.publishJob(job, { state: 'cancelled' });
 
   await waitFor(async () => expect(await phone.dumpDatabase()).not.toContain(STREET));
+});
+
+it('never stores an offer in SQLite', async () => {
+  const offer = buildOffer();
+  const phone = await launchOnlineSession({ offers: [offer] });
+
+  await phone.services.backgroundTasks.runPeriodicTask();
+
+  expect(phone.server.getRequests('GET /api/offers')).toHaveLength(1);
+  expect(await phone.dumpDatabase()).not.toContain(offer.addressArea);
+});
+
+it('sends a change that a 401 paused once the same worker signs in again', async () => {
+  const phone = await launchOnlineSession();
+  await expireWithQueuedChange(phone);
+
+  await signInAndFlush(phone);
+
+  expect(phone.server.state.worker.status).toBe('offline');
+});
+
+it("sends none of the previous worker's changes for another worker", async () => {
+  const phone = await launchOnlineSession();
+  await expireWithQueuedChange(phone);
+  phone.server.state.worker = buildWorker({ id: 'another-worker', status: 'online' });
+
+  await signInAndFlush(phone);
+
+  expect(phone.server.state.worker.status).toBe('online');
+});
+
+it("keeps none of the previous worker's data for another worker", async () => {
+  const phone = await launchOnlineSession({ jobs: [buildJob()] });
+  await expireWithQueuedChange(phone);
+  phone.server.state.worker = buildWorker({ id: 'another-worker', name: 'Ines' });
+
+  await signInAndFlush(phone);
+
+  expect(await phone.dumpDatabase()).not.toMatch(/Marlon|Tessa|go_offline/);
+});
+
+it('notifies the worker of a change that is rejected in the background', async () => {
+  const phone = await launchOnlineSession();
+  phone.server.overrideRoute('PUT /api/me/status', { status: 409, code: 'worker_busy' });
+  phone.setAppState('background');
+
+  await phone.getSession().statusOutbox.enqueue({ type: 'go_offline' });
+
+  await waitFor(() =>
+    expect(phone.services.notifications.getShown()).toMatchObject([
+      { title: 'Couldn’t go offline' },
+    ]),
+  );
+});
+
+it.each([
+  ['sign-out', (phone: TestPhone) => phone.getSessionManager().endSession()],
+  [
+    'a 401',
+    async (phone: TestPhone) => {
+      phone.server.state.token = 'another-token';
+      await phone.getSession().api.GET('/api/me');
+    },
+  ],
+])('stops tracking, pushes and notifications on %s', async (_cause, endSession) => {
+  const phone = await launchOnlineSession({ offers: [buildOffer()] });
+  const { backgroundTasks, pushGateway, notifications } = phone.services;
+  const getActivityFlags = () => [
+    backgroundTasks.isUpdatingLocation(),
+    backgroundTasks.isPeriodicTaskRegistered(),
+    pushGateway.isConnected(),
+    notifications.getShown().length > 0,
+    notifications.getScheduled().length > 0,
+  ];
+  await backgroundTasks.runPeriodicTask();
+  await waitFor(() => expect(getActivityFlags()).not.toContain(false));
+
+  await endSession(phone);
+
+  expect(getActivityFlags()).not.toContain(true);
 });
