@@ -3,19 +3,25 @@ import type { Socket } from 'node:net';
 
 // Longer than the 60 s for which proxies reuse a connection, or they would race its closing.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+// A proxy may have just sent a request on a connection that still looks idle.
+const DRAIN_DELAY_MS = 500;
 
 interface DrainableServer {
   httpServer: Server;
-  /** Closes each connection as soon as it has no response in flight. */
+  /** Closes each connection once it has no response in flight. */
   drainConnections: () => void;
 }
 
 /** `httpServer.close()` alone waits for keep-alive clients and for phones that have lost signal. */
 export function createDrainableServer(handleRequest: RequestListener): DrainableServer {
   const lastResponseByConnection = new Map<Socket, ServerResponse | undefined>();
+  let isDraining = false;
 
   const httpServer = createServer((request, response) => {
     lastResponseByConnection.set(request.socket, response);
+    if (isDraining) {
+      response.shouldKeepAlive = false;
+    }
     handleRequest(request, response);
   });
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
@@ -24,7 +30,7 @@ export function createDrainableServer(handleRequest: RequestListener): Drainable
     connection.on('close', () => lastResponseByConnection.delete(connection));
   });
 
-  function drainConnections(): void {
+  function closeConnections(): void {
     for (const [connection, response] of lastResponseByConnection) {
       if (response === undefined || response.writableFinished) {
         connection.destroy();
@@ -33,6 +39,11 @@ export function createDrainableServer(handleRequest: RequestListener): Drainable
         response.once('finish', () => connection.destroySoon());
       }
     }
+  }
+
+  function drainConnections(): void {
+    isDraining = true;
+    setTimeout(closeConnections, DRAIN_DELAY_MS).unref();
   }
 
   return { httpServer, drainConnections };
