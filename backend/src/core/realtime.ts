@@ -6,6 +6,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { MAX_JSON_BYTES } from './limits.js';
 import { logError } from './logger.js';
 import { createRealtimeAdapter } from './realtimeAdapter.js';
+import { createFragmentCodec, type Fragment } from './realtimeFragments.js';
 import { hashToken } from './secrets.js';
 
 interface SocketData {
@@ -15,9 +16,16 @@ interface SocketData {
 
 export type WorkerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
+interface WorkerEvent {
+  workerId: string;
+  eventName: string;
+  payload: object;
+}
+
 export interface Realtime {
   /** Resolves once this process receives the events of other processes. */
   ready: Promise<unknown>;
+  /** Delivers events in call order, in whichever backend process holds the worker's socket. */
   emitToWorker(workerId: string, eventName: string, payload: object): void;
   /** Closes the session's sockets in every backend process. */
   disconnectSession(tokenHash: string): void;
@@ -97,11 +105,46 @@ export function createRealtime(options: RealtimeOptions): Realtime {
     });
   });
 
+  const codec = createFragmentCodec<WorkerEvent[]>();
+  const pendingEvents: WorkerEvent[] = [];
+
+  function deliverLocally({ workerId, eventName, payload }: WorkerEvent): void {
+    const room = getWorkerRoom(workerId);
+    // emit() encodes the payload even for an empty room, and most offered workers have no socket.
+    if (io.sockets.adapter.rooms.has(room)) {
+      io.local.to(room).emit(eventName, payload);
+    }
+  }
+
+  function publishPendingEvents(): void {
+    if (pendingEvents.length > 0) {
+      for (const fragment of codec.encodeMessage(pendingEvents.splice(0))) {
+        io.serverSideEmit('fragment', fragment);
+      }
+    }
+  }
+
+  io.on('fragment', (fragment: Fragment) =>
+    codec.decodeFragment(fragment)?.forEach(deliverLocally),
+  );
+
   return {
     ready: once(adapter.events, 'listen'),
-    emitToWorker: (workerId, eventName, payload) =>
-      io.to(getWorkerRoom(workerId)).emit(eventName, payload),
-    disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
+    emitToWorker(workerId, eventName, payload) {
+      const event = { workerId, eventName, payload };
+      deliverLocally(event);
+      // The other processes get the events of one commit as one message.
+      if (pendingEvents.push(event) === 1) {
+        queueMicrotask(publishPendingEvents);
+      }
+    },
+    disconnectSession(tokenHash) {
+      const room = getSessionRoom(tokenHash);
+      publishPendingEvents();
+      // The adapter closes local sockets only after its NOTIFY, so later events would reach them.
+      io.local.in(room).disconnectSockets(true);
+      io.in(room).disconnectSockets(true);
+    },
     onConnection: (listener) => io.on('connection', listener),
     async close() {
       await io.close();

@@ -1,8 +1,11 @@
+import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
 import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { findWorkerIdByToken } from '../../src/modules/auth/sessions.service.js';
 import { createOnlineWorker, createWorker, requestJob } from '../support/factories.js';
-import { startTestServer } from '../support/server.js';
+import { server, startTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
 
 vi.mock('../../src/modules/auth/sessions.service.js', { spy: true });
@@ -45,4 +48,19 @@ it('delivers an event of over 8 KB to a socket on another server', async () => {
   await requestJob(worker.categoryId, { instructions });
 
   await expect.poll(() => getEvents('offer:new')).toMatchObject([{ instructions }]);
+});
+
+it('delivers a large event before a later, small one on another server', async () => {
+  const otherServer = await startTestServer();
+  onTestFinished(otherServer.close);
+  const worker = await createWorker();
+  const { getEvents } = await connectSocket(worker.token, otherServer.url);
+  const payloads = [{ body: randomBytes(30_000).toString('base64') }, { body: 'small' }];
+
+  for (const payload of payloads) {
+    server.runtime.realtime.emitToWorker(worker.id, 'chat:message', payload);
+    await setImmediate();
+  }
+
+  await expect.poll(() => getEvents('chat:message')).toEqual(payloads);
 });
