@@ -16,7 +16,7 @@ export function getSignOutMessage(context: SignOutContext): string {
   const { email, serverStatus, unsentCount, isLocalOnly } = context;
   const paragraphs = [
     isLocalOnly
-      ? 'You can sign out on this phone only, or stay signed in and try again later.'
+      ? 'You’re still signed in. Try again in a moment, or sign out on this phone only.'
       : `You’re signed in as ${email}. You’ll need a new code to sign in again.`,
   ];
   if (unsentCount > 0) {

@@ -1,38 +1,59 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSignOut } from '@/hooks/auth/useEndSession';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { usePendingMessages, usePendingStatusChanges } from '@/hooks/useOutboxEntries';
 import { useServerStatus, useWorker } from '@/hooks/worker/useWorker';
 import { getSignOutMessage } from '@/utils/signOutMessages';
 
+const FAILURE_TITLE = 'Can’t reach Fieldhop';
+
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { sessionManager } = useAppRuntime();
   const { email } = useWorker();
   const serverStatus = useServerStatus();
   const unsentCount = usePendingStatusChanges().length + usePendingMessages().length;
-  const signOut = useSignOut();
-  const isLocalOnly = signOut.isError;
+  const { mutate: signOut, isPending } = useSignOut();
+  const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed ? FAILURE_TITLE : null);
 
   function cancelSignOut(): void {
     // A request in flight cannot be withdrawn.
-    if (!signOut.isPending) {
+    if (!isPending) {
       onClose();
     }
   }
 
+  // The first button always contacts the backend, so a double tap never signs out locally.
   return (
-    <ConfirmSheet
+    <BottomSheet
       isVisible
-      isDestructive
-      title={isLocalOnly ? 'Can’t reach Fieldhop' : 'Sign out?'}
-      message={getSignOutMessage({ email, serverStatus, unsentCount, isLocalOnly })}
-      confirmLabel={isLocalOnly ? 'Sign out on this phone' : 'Yes, sign out'}
-      cancelLabel="Stay signed in"
-      isLoading={signOut.isPending}
-      onConfirm={() => (isLocalOnly ? sessionManager.endSession() : signOut.mutate())}
-      onCancel={cancelSignOut}
-    />
+      title={hasFailed ? FAILURE_TITLE : 'Sign out?'}
+      onClose={cancelSignOut}
+      footer={
+        <>
+          <Button
+            variant={hasFailed ? 'primary' : 'danger'}
+            label={hasFailed ? 'Try again' : 'Yes, sign out'}
+            isLoading={isPending}
+            onPress={() => signOut(undefined, { onError: () => setHasFailed(true) })}
+          />
+          <Button
+            variant={hasFailed ? 'danger' : 'outline'}
+            label={hasFailed ? 'Sign out on this phone' : 'Stay signed in'}
+            disabled={isPending}
+            onPress={hasFailed ? sessionManager.endSession : onClose}
+          />
+        </>
+      }
+    >
+      <AppText color="label">
+        {getSignOutMessage({ email, serverStatus, unsentCount, isLocalOnly: hasFailed })}
+      </AppText>
+    </BottomSheet>
   );
 }

@@ -20,8 +20,8 @@ function useEndSession(revokeSession: (api: ApiClient) => Promise<void>): EndSes
       try {
         await revokeSession(api);
       } catch (error) {
-        // A 401 has already closed the session.
-        if (!hasErrorCode(error, 'unauthorized')) {
+        // Closing a session, as a 401 does, removes the listeners. That socket must stay closed.
+        if (socket.hasListeners('connect')) {
           socket.connect();
         }
         throw error;
