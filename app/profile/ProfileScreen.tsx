@@ -16,19 +16,21 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useWorker, useWorkerQuery } from '@/hooks/worker/useWorker';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { useWorker } from '@/hooks/worker/useWorker';
+import { queryKeys } from '@/services/queries/queryKeys';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useAppNavigation();
   const worker = useWorker();
-  const { refetch } = useWorkerQuery();
+  const refetchWorker = useRefetchOnFocus(queryKeys.worker);
   const [visibleSheet, setVisibleSheet] = useState<'signOut' | 'deleteAccount' | null>(null);
 
   return (
     <Screen
       header={<ScreenHeader title="Profile" subtitle="Your details and settings" />}
       banner={<ConnectionBanner />}
-      onRefresh={refetch}
+      onRefresh={refetchWorker}
     >
       <ProfileCard
         worker={worker}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useNotificationAccess } from '@/hooks/device/useNotificationAccess';
 import { useUpdateProfile } from '@/hooks/worker/useUpdateProfile';
 import { showErrorToast } from '@/stores/toastStore';
 
@@ -8,6 +9,9 @@ export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactEl
   const update = useUpdateProfile();
   const pendingValue = update.isPending ? update.variables.isAlertingEnabled : undefined;
   const value = pendingValue ?? isEnabled;
+  const { permission } = useNotificationAccess();
+  const enabledSubtitle =
+    permission === 'denied' ? 'Blocked in your phone’s settings' : 'New offers and messages';
 
   function saveSetting(isAlertingEnabled: boolean): void {
     update.mutate(
@@ -20,7 +24,7 @@ export function NotificationsRow({ isEnabled }: { isEnabled: boolean }): ReactEl
     <SwitchRow
       icon="notifications"
       title="Notifications"
-      subtitle={value ? 'New offers and messages' : 'Offers still appear on Home'}
+      subtitle={value ? enabledSubtitle : 'Offers still appear on Home'}
       value={value}
       disabled={update.isPending}
       onValueChange={saveSetting}

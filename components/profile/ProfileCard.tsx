@@ -25,7 +25,7 @@ export function ProfileCard({ worker, onEditName }: ProfileCardProps): ReactElem
         <AppText variant="heading" numberOfLines={3}>
           {name}
         </AppText>
-        <AppText variant="secondary" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="secondary" color="secondary">
           {email}
         </AppText>
         {ratingAvg === null ? (

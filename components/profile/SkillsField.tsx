@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Chip } from '@/components/ui/Chip';
@@ -12,10 +12,13 @@ import { useCategories } from '@/hooks/worker/useCategories';
 import type { ProfileFormControl } from '@/hooks/worker/useProfileForm';
 import { toggleItem } from '@/utils/selection';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 export function SkillsField({ control }: { control: ProfileFormControl }): ReactElement {
   const categoriesQuery = useCategories();
   const { field, fieldState } = useController({ control, name: 'skills' });
   const { data: categories } = categoriesQuery;
+  const { fontScale } = useWindowDimensions();
 
   return (
     <>
@@ -39,7 +42,7 @@ export function SkillsField({ control }: { control: ProfileFormControl }): React
             icon={`${icon}-outline`}
             isSelected={field.value.includes(id)}
             onPress={() => field.onChange(toggleItem(field.value, id))}
-            style={styles.chip}
+            style={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullWidthChip : styles.chip}
           />
         ))}
       </View>
@@ -48,6 +51,12 @@ export function SkillsField({ control }: { control: ProfileFormControl }): React
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  chip: { width: '48.5%' },
+  fullWidthChip: { width: '100%' },
 });
