@@ -39,13 +39,14 @@ export function setRangeBound(
   return { ...range, [bound]: bound === 'endMin' && minutes === 0 ? END_OF_DAY_MIN : minutes };
 }
 
-/** Returns office hours for an empty day, and otherwise one hour after a one-hour break. */
+/** Returns office hours for an empty day, and otherwise the first full hour after the last range. */
 export function suggestNextRange(ranges: TimeRange[]): TimeRange {
   if (ranges.length === 0) {
     return DEFAULT_RANGE;
   }
   const latestEndMin = Math.max(...ranges.map(getExclusiveEndMin));
-  const startMin = (latestEndMin + minutesInHour) % minutesInDay;
+  const startHour = Math.floor(latestEndMin / minutesInHour) + 1;
+  const startMin = (startHour * minutesInHour) % minutesInDay;
   return { startMin, endMin: Math.min(startMin + minutesInHour, END_OF_DAY_MIN) };
 }
 

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useToday } from '@/hooks/useToday';
 import type { Availability } from '@/types/models';
 import { formatIsoDate, type DateOverride } from '@/utils/workingHours';
 import { formatOverrideDate, formatRanges } from '@/utils/workingHoursFormats';
@@ -12,7 +13,7 @@ import { DateOverrideSheet } from './DateOverrideSheet';
 
 export function DateOverrideList({ availability }: { availability: Availability }): ReactElement {
   const [editedOverride, setEditedOverride] = useState<DateOverride | 'new' | null>(null);
-  const today = formatIsoDate(new Date());
+  const today = formatIsoDate(useToday());
   const upcomingOverrides = availability.dates.filter(({ date }) => date >= today);
 
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { Icon } from '@/components/ui/Icon';
@@ -46,6 +47,7 @@ export function OverrideCalendar({
       firstDay={MONDAY}
       minDate={formatIsoDate(new Date())}
       hideExtraDays
+      style={styles.calendar}
       disableAllTouchEventsForDisabledDays
       markedDates={Object.fromEntries(markedDates.map((date) => [date, { marked: true }]))}
       renderArrow={(direction) => (
@@ -55,3 +57,8 @@ export function OverrideCalendar({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits six weeks, so that the month arrows keep their position in the sheet.
+  calendar: { minHeight: 384 },
+});

@@ -63,5 +63,5 @@ export function WeekdaySheet(props: WeekdaySheetProps): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, minWidth: '30%' },
+  chip: { flexGrow: 1, flexBasis: '30%' },
 });
