@@ -227,6 +227,7 @@ CREATE TABLE "workers" (
 	"status" "worker_status" DEFAULT 'offline' NOT NULL,
 	"last_lat" double precision,
 	"last_lng" double precision,
+	"position_cell" integer GENERATED ALWAYS AS (floor((last_lat + 90) / 0.5)::int * 720 + floor((last_lng + 180) / 0.5)::int % 720) STORED,
 	"last_seen_at" timestamp (3) with time zone,
 	"push_token" text,
 	"push_platform" "push_platform",
@@ -268,9 +269,11 @@ CREATE UNIQUE INDEX "jobs_one_per_client_id" ON "jobs" USING btree ("customer_re
 CREATE INDEX "jobs_created_at_index" ON "jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_worker_index" ON "jobs" USING btree ("worker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_completed_index" ON "jobs" USING btree ("worker_id","ended_at","id") WHERE "jobs"."state" = 'completed';--> statement-breakpoint
+CREATE INDEX "jobs_cancelled_index" ON "jobs" USING btree ("worker_id","created_at","id") WHERE "jobs"."state" = 'cancelled';--> statement-breakpoint
 CREATE INDEX "jobs_unassigned_index" ON "jobs" USING btree ("id") WHERE "jobs"."state" in ('open', 'offered');--> statement-breakpoint
 CREATE UNIQUE INDEX "offers_one_pending_per_worker_and_job" ON "offers" USING btree ("worker_id","job_id") WHERE "offers"."response" = 'pending';--> statement-breakpoint
-CREATE INDEX "offers_job_index" ON "offers" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "offers_job_index" ON "offers" USING btree ("job_id","response");--> statement-breakpoint
+CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "payouts_one_pending_per_worker" ON "payouts" USING btree ("worker_id") WHERE "payouts"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "payouts_worker_index" ON "payouts" USING btree ("worker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_created_at_index" ON "payouts" USING btree ("created_at","id");--> statement-breakpoint
@@ -279,6 +282,6 @@ CREATE UNIQUE INDEX "ticket_photos_ticket_index" ON "ticket_photos" USING btree 
 CREATE UNIQUE INDEX "tickets_one_per_client_id" ON "tickets" USING btree ("worker_id","client_id");--> statement-breakpoint
 CREATE INDEX "tickets_worker_index" ON "tickets" USING btree ("worker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_created_at_index" ON "tickets" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "workers_online_position_index" ON "workers" USING btree ("last_lat","last_lng") WHERE "workers"."status" = 'online';--> statement-breakpoint
+CREATE INDEX "workers_online_position_index" ON "workers" USING btree ("position_cell") WHERE "workers"."status" = 'online';--> statement-breakpoint
 CREATE INDEX "workers_push_token_index" ON "workers" USING hash ("push_token");--> statement-breakpoint
 CREATE INDEX "workers_created_at_index" ON "workers" USING btree ("created_at","id");

@@ -172,12 +172,10 @@ it('offers a waiting job to a worker who becomes eligible', async () => {
   await expect.poll(() => findPendingOffer(worker, job.id)).toBeDefined();
 });
 
-it('schedules the next dispatch round less than 5 s ahead', async () => {
-  const { job } = await createOfferedJob();
-
+it('schedules the next dispatch sweep less than 5 s ahead', async () => {
   const tasks = await queryRows(
-    `select from graphile_worker.jobs where key = $1 and run_at < now() + interval '4.5 s'`,
-    [`dispatch:${job.id}`],
+    `select from graphile_worker.jobs
+    where key = 'resume_dispatch' and run_at < now() + interval '4.5 s'`,
   );
 
   expect(tasks).toHaveLength(1);

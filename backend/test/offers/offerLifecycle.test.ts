@@ -1,9 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { resumeDispatchTask } from '../../src/modules/offers/dispatch.service.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { runConcurrently } from '../support/concurrency.js';
-import { backdateRow, queryRows } from '../support/database.js';
+import { backdateRow, database, queryRows } from '../support/database.js';
 import {
   createAcceptedJob,
   createOfferedJob,
@@ -24,10 +25,12 @@ function sendDecline({ worker, offer }: JobScenario) {
   return worker.client.post(`/api/offers/${offer.id}/decline`);
 }
 
+/** Holds the lock of the dispatch sweep until the test ends, so that no timer handles the job. */
 async function createOfferedJobWithoutTimer() {
-  const scenario = await createOfferedJob();
-  await queryRows('select graphile_worker.remove_job($1)', [`dispatch:${scenario.job.id}`]);
-  return scenario;
+  const client = await database.$client.connect();
+  onTestFinished(() => client.release(true));
+  await client.query('select pg_advisory_lock(hashtext($1))', [resumeDispatchTask.name]);
+  return createOfferedJob();
 }
 
 /** Ages the offer, runs a dispatch round and returns the pending offer, if any. */
@@ -78,6 +81,15 @@ describe('a re-offer', () => {
     const reoffer = await redispatchAfter(scenario, '3 min');
 
     expect(reoffer.id).not.toBe(scenario.offer.id);
+  });
+
+  it('is sent by the timer', async () => {
+    const scenario = await createOfferedJob();
+    await redispatchAfter(scenario, '60 s');
+
+    await backdateRow('offers.expires_at', scenario.offer.id, '2 min');
+
+    await expect.poll(() => findPendingOffer(scenario.worker, scenario.job.id)).toBeDefined();
   });
 
   it('repeats the first distance after the worker has moved', async () => {

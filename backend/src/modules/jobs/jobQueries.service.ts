@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { ConfigError } from '../../config.js';
 import { databaseTime, type Executor } from '../../core/database.js';
@@ -121,9 +121,10 @@ export async function assertSingleCurrency({
   const [job] = await database
     .select({ currency: jobs.currency })
     .from(jobs)
-    .where(ne(jobs.currency, config.CURRENCY))
+    // The newest job is enough, because each earlier start checked the older ones.
+    .orderBy(desc(jobs.createdAt))
     .limit(1);
-  if (job !== undefined) {
+  if (job !== undefined && job.currency !== config.CURRENCY) {
     throw new ConfigError(`CURRENCY is ${config.CURRENCY}, but stored jobs use ${job.currency}`);
   }
 }

@@ -103,6 +103,9 @@ export const jobs = pgTable(
     index('jobs_completed_index')
       .on(table.workerId, table.endedAt, table.id)
       .where(sql`${table.state} = 'completed'`),
+    index('jobs_cancelled_index')
+      .on(table.workerId, table.createdAt, table.id)
+      .where(sql`${table.state} = 'cancelled'`),
     index('jobs_unassigned_index')
       .on(table.id)
       .where(sql`${table.state} in ('open', 'offered')`),

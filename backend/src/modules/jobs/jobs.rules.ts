@@ -5,12 +5,15 @@ import { UNASSIGNED_STATES, type JobRow, type JobState } from './jobs.model.js';
 
 const JOB_TTL_MINUTES = 10;
 
-export function getJobExpiryTime(job: JobRow): Date {
+export function getJobExpiryTime(job: Pick<JobRow, 'createdAt'>): Date {
   return addMinutes(job.createdAt, JOB_TTL_MINUTES);
 }
 
 /** An overdue job counts as expired even before its timer has stored that. */
-export function getEffectiveJobState(job: JobRow, now: Date): JobState {
+export function getEffectiveJobState(
+  job: Pick<JobRow, 'state' | 'createdAt'>,
+  now: Date,
+): JobState {
   const isOverdue = UNASSIGNED_STATES.includes(job.state) && getJobExpiryTime(job) <= now;
   return isOverdue ? 'expired' : job.state;
 }

@@ -1,15 +1,16 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
-import { inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { getDatabaseTime, type Executor } from '../../core/database.js';
+import { getDatabaseTime, getOnlyRow, runTransaction, type Executor } from '../../core/database.js';
 import { enqueueTask, type Task } from '../../core/taskQueue.js';
 import { runUnitOfWork, type UnitOfWork } from '../../core/unitOfWork.js';
 import { changeJob, lockJobRow } from '../jobs/jobChanges.service.js';
-import { jobs, UNASSIGNED_STATES, type JobRow } from '../jobs/jobs.model.js';
+import { UNASSIGNED_STATES, type JobRow } from '../jobs/jobs.model.js';
 import { getEffectiveJobState, getJobExpiryTime } from '../jobs/jobs.rules.js';
 import { enqueuePushes, type Push } from '../push/push.service.js';
+import { findDueJobIds } from './dueJobs.service.js';
 import { insertOffersForEligibleWorkers } from './eligibility.service.js';
 import type { OfferRow } from './offers.model.js';
 import { serializeOffer } from './offers.serializer.js';
@@ -17,7 +18,7 @@ import { expireOffers } from './offers.service.js';
 
 const OFFER_TTL_SECONDS = 60;
 /** Leaves room for timer delay within the 5 s in which a newly eligible worker gets the offer. */
-const DISPATCH_INTERVAL_SECONDS = 3;
+const SWEEP_INTERVAL_SECONDS = 2.5;
 
 function createOfferPush(offer: OfferRow, job: JobRow): Push {
   return {
@@ -32,35 +33,24 @@ function createOfferPush(offer: OfferRow, job: JobRow): Push {
   };
 }
 
-async function scheduleRedispatch(executor: Executor, jobId: string, runAt?: Date): Promise<void> {
-  await enqueueTask(
-    executor,
-    redispatchJobTask.name,
-    { jobId },
-    { runAt, key: `dispatch:${jobId}` },
-  );
-}
-
-/** Offers the job to each eligible worker and schedules the next round. Call with the job locked. */
+/** Offers the job to each eligible worker. Call with the job locked. */
 export async function dispatchJob(unit: UnitOfWork, job: JobRow, now: Date): Promise<void> {
   const newOffers = await insertOffersForEligibleWorkers(unit.transaction, job, {
     sentAt: now,
     expiresAt: min([addSeconds(now, OFFER_TTL_SECONDS), getJobExpiryTime(job)]),
   });
-
-  if (newOffers.length > 0) {
-    for (const offer of newOffers) {
-      unit.emitAfterCommit(offer.workerId, 'offer:new', serializeOffer(offer, job, now));
-    }
-    const pushes = newOffers.map((offer) => createOfferPush(offer, job));
-    await enqueuePushes(unit, pushes);
-    if (job.state === 'open') {
-      await changeJob(unit, job.id, { state: 'offered' }, { type: 'offered', actor: 'system' });
-    }
+  if (newOffers.length === 0) {
+    return;
   }
 
-  const nextRoundAt = min([addSeconds(now, DISPATCH_INTERVAL_SECONDS), getJobExpiryTime(job)]);
-  await scheduleRedispatch(unit.transaction, job.id, nextRoundAt);
+  for (const offer of newOffers) {
+    unit.emitAfterCommit(offer.workerId, 'offer:new', serializeOffer(offer, job, now));
+  }
+  const pushes = newOffers.map((offer) => createOfferPush(offer, job));
+  await enqueuePushes(unit, pushes);
+  if (job.state === 'open') {
+    await changeJob(unit, job.id, { state: 'offered' }, { type: 'offered', actor: 'system' });
+  }
 }
 
 async function redispatchJob(unit: UnitOfWork, jobId: string): Promise<void> {
@@ -88,17 +78,37 @@ export const redispatchJobTask: Task = {
   },
 };
 
-/** A task that a killed process was running stays locked for 4 hours. This replaces it. */
+async function tryLockSweep(transaction: Executor): Promise<boolean> {
+  const { rows } = await transaction.execute<{ is_locked: boolean }>(
+    sql`select pg_try_advisory_xact_lock(hashtext(${resumeDispatchTask.name})) as is_locked`,
+  );
+  return getOnlyRow(rows).is_locked;
+}
+
+/**
+ * Starts a dispatch round for each job that needs one. Most waiting jobs need none, and one sweep
+ * over all of them costs far less than a timer for each.
+ */
 export const resumeDispatchTask: Task = {
   name: 'resume_dispatch',
+  // Each sweep enqueues the next. The schedule starts the sequence, and restarts it after a failure.
   schedule: '* * * * *',
   async run({ database }) {
-    const unassignedJobs = await database
-      .select({ id: jobs.id })
-      .from(jobs)
-      .where(inArray(jobs.state, UNASSIGNED_STATES));
-    for (const job of unassignedJobs) {
-      await scheduleRedispatch(database, job.id);
+    const now = await getDatabaseTime(database);
+    const runAt = addSeconds(now, SWEEP_INTERVAL_SECONDS);
+    // First, so that another process continues if this one is killed during the sweep.
+    await enqueueTask(
+      database,
+      resumeDispatchTask.name,
+      {},
+      { runAt, key: resumeDispatchTask.name },
+    );
+
+    const dueJobIds = await runTransaction(database, async (transaction) =>
+      (await tryLockSweep(transaction)) ? findDueJobIds(transaction, now) : [],
+    );
+    for (const jobId of new Set(dueJobIds)) {
+      await enqueueTask(database, redispatchJobTask.name, { jobId }, { key: `dispatch:${jobId}` });
     }
   },
 };

@@ -40,7 +40,8 @@ export const offers = pgTable(
     uniqueIndex('offers_one_pending_per_worker_and_job')
       .on(table.workerId, table.jobId)
       .where(sql`${table.response} = 'pending'`),
-    index('offers_job_index').on(table.jobId),
+    index('offers_job_index').on(table.jobId, table.response),
+    index('offers_expires_at_index').on(table.expiresAt),
   ],
 );
 

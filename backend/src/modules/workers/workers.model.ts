@@ -14,6 +14,7 @@ import {
 
 import { INSERT_TIME, TIMESTAMP } from '../../core/columns.js';
 import { authUsers } from '../auth/auth.model.js';
+import { positionCellExpression } from './positionCells.js';
 
 export const MIN_RADIUS_KM = 1;
 export const MAX_RADIUS_KM = 50;
@@ -38,6 +39,8 @@ export const workers = pgTable(
     status: workerStatus().notNull().default('offline'),
     lastLat: doublePrecision(),
     lastLng: doublePrecision(),
+    /** Indexed instead of the position, so that a move within a cell updates no index. */
+    positionCell: integer().generatedAlwaysAs(positionCellExpression),
     lastSeenAt: timestamp(TIMESTAMP),
     pushToken: text(),
     pushPlatform: pushPlatform(),
@@ -49,7 +52,7 @@ export const workers = pgTable(
   },
   (table) => [
     index('workers_online_position_index')
-      .on(table.lastLat, table.lastLng)
+      .on(table.positionCell)
       .where(sql`${table.status} = 'online'`),
     // A hash index, because a token can exceed the size limit of a btree entry.
     index('workers_push_token_index').using('hash', table.pushToken),
