@@ -1,0 +1,65 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { createEmail } from './support/workerFactory';
+
+async function requestCode(page: Page, email: string) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+}
+
+function enterCode(page: Page, code: string) {
+  return page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
+}
+
+test('acceptance check 1: a new worker starts offline with no earnings and no offers', async ({
+  backend,
+  openApp,
+}) => {
+  const email = createEmail();
+  const { page } = await openApp();
+
+  await requestCode(page, email);
+  await enterCode(page, await backend.readSignInCode(email));
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sam');
+  await page.getByRole('checkbox', { name: 'Electrical' }).click();
+  await page.getByRole('button', { name: 'Save and continue' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Offline' })).toBeChecked();
+  await expect(page.getByLabel('Today’s earnings: $0.00')).toBeVisible();
+  await expect(page.getByText('No offers', { exact: true })).toBeVisible();
+});
+
+test('signs in to the same account whatever the letter case and spaces', async ({
+  backend,
+  factory,
+  openApp,
+}) => {
+  const { email } = await factory.createWorker({ name: 'Sam', isOnline: false });
+  const { page } = await openApp();
+
+  await requestCode(page, `${email.toUpperCase()} `);
+  await enterCode(page, await backend.readSignInCode(email));
+
+  await expect(page.getByRole('heading', { name: 'Hi, Sam' })).toBeVisible();
+});
+
+test('signing out sets the worker offline without an expiry notice', async ({
+  backend,
+  factory,
+  openApp,
+}) => {
+  const worker = await factory.createWorker();
+  const { page } = await openApp({ worker });
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+
+  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+  expect(await page.getByText('Your session expired').count()).toBe(0);
+  expect(await backend.queryRows('select status from workers where id = $1', [worker.id])).toEqual([
+    { status: 'offline' },
+  ]);
+});
