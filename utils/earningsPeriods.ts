@@ -7,7 +7,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { formatDate } from './dateFormats';
+import { formatDate, formatTime } from './dateFormats';
 import { getDeviceTimeZone } from './locale';
 
 // These functions count calendar days, so a day of 23 or 25 hours is still one day.
@@ -101,5 +101,17 @@ export function formatPeriodTitle(period: Period, today: Date): string {
       return name === undefined ? dates : `${name} · ${dates}`;
     case 'month':
       return dates;
+  }
+}
+
+/** Omits what the period's title already says: "3:10 PM", "Fri 3:10 PM" or "Jan 8". */
+export function formatTimeInPeriod(timestamp: string, unit: PeriodUnit): string {
+  switch (unit) {
+    case 'day':
+      return formatTime(timestamp);
+    case 'week':
+      return `${formatDate(timestamp, 'weekday')} ${formatTime(timestamp)}`;
+    case 'month':
+      return formatDate(timestamp, 'monthDay');
   }
 }

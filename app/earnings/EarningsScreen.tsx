@@ -93,7 +93,7 @@ export function EarningsScreen(): ReactElement {
         ListEmptyComponent={renderEmptyList()}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === loadedJobCount - 1}>
-            <EarningsJobRow job={item} />
+            <EarningsJobRow job={item} unit={period.unit} />
           </CardSegment>
         )}
       />

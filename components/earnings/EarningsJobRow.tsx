@@ -6,12 +6,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { EarningsJob } from '@/types/models';
-import { formatDayAndTime } from '@/utils/dateFormats';
+import { formatTimeInPeriod, type PeriodUnit } from '@/utils/earningsPeriods';
 import { formatMoney } from '@/utils/money';
 
 import { PAYOUT_APPEARANCE } from './payoutAppearance';
 
-export function EarningsJobRow({ job }: { job: EarningsJob }): ReactElement {
+interface EarningsJobRowProps {
+  job: EarningsJob;
+  unit: PeriodUnit;
+}
+
+export function EarningsJobRow({ job, unit }: EarningsJobRowProps): ReactElement {
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowWindow();
   const { label, tone } = PAYOUT_APPEARANCE[job.payoutState];
@@ -20,7 +25,7 @@ export function EarningsJobRow({ job }: { job: EarningsJob }): ReactElement {
     <ListRow
       icon={isNarrow ? undefined : job.category.icon}
       title={job.category.name}
-      subtitle={`${formatDayAndTime(job.endedAt)} · ${job.addressArea}`}
+      subtitle={`${formatTimeInPeriod(job.endedAt, unit)} · ${job.addressArea}`}
       onPress={() => navigation.navigate('Invoice', { jobId: job.id })}
       trailing={
         <View>
