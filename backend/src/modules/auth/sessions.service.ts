@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import DataLoader from 'dataloader';
 import { and, eq, not, sql } from 'drizzle-orm';
 
 import {
@@ -27,20 +28,29 @@ import { isSessionValid, sessions } from './sessions.model.js';
 const SESSION_TTL_DAYS = 90;
 const TOKEN_BYTE_COUNT = 32;
 
-const getSessionQuery = definePreparedQuery((database) =>
-  database
-    .select({ workerId: sessions.workerId })
+/** The requests of one event loop iteration share a query. Nothing is cached. */
+const getWorkerIdLoader = definePreparedQuery((database) => {
+  const hasTokenHash = sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`;
+  const query = database
+    .select({ tokenHash: sessions.tokenHash, workerId: sessions.workerId })
     .from(sessions)
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isSessionValid))
-    .prepare('find_session'),
-);
+    .where(and(hasTokenHash, isSessionValid))
+    .prepare('find_sessions');
+  return new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await query.execute({ tokenHashes });
+      const workerIdByTokenHash = new Map(rows.map((row) => [row.tokenHash, row.workerId]));
+      return tokenHashes.map((tokenHash) => workerIdByTokenHash.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+});
 
-export async function findWorkerIdByToken(
+export function findWorkerIdByToken(
   database: Database,
   token: string,
 ): Promise<string | undefined> {
-  const [session] = await getSessionQuery(database).execute({ tokenHash: hashToken(token) });
-  return session?.workerId;
+  return getWorkerIdLoader(database).load(hashToken(token));
 }
 
 async function findOrCreateWorkerId(transaction: Executor, email: string): Promise<string> {
