@@ -36,7 +36,7 @@ export function SupportScreen(): ReactElement {
         <EmptyState
           icon="help-buoy"
           title="No tickets"
-          message="Something wrong at a site, with a payment or in the app? Open a ticket and we’ll reply here."
+          message="Something wrong at a site, with a payment or in the app? Tell us and we’ll help."
         />
       )}
       {hasTickets && (

@@ -4,6 +4,7 @@ import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { ChatThread } from '@/hooks/chat/useChatThread';
+import { isConnectionError } from '@/services/api/apiError';
 
 import { MessageList } from './MessageList';
 
@@ -45,6 +46,16 @@ export function ChatMessages({ thread, customerName }: ChatMessagesProps): React
             label="Show earlier messages"
             isLoading={query.isFetching}
             onPress={loadOlderMessages}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        // The connection banner already explains a request that got no reply.
+        query.isError && !isConnectionError(query.error) ? (
+          <Button
+            variant="text"
+            label="Couldn’t load all messages. Retry"
+            onPress={query.refetch}
           />
         ) : null
       }

@@ -42,9 +42,7 @@ export function MessageBubble({ row, peerName }: MessageBubbleProps): ReactEleme
         aria-label={`${row.isOwn ? 'You' : peerName}: ${row.body}, ${caption.text}`}
         style={[styles.bubble, row.isOwn ? [styles.own, styles[row.status]] : styles.received]}
       >
-        <AppText selectable testID="message-body">
-          {row.body}
-        </AppText>
+        <AppText selectable>{row.body}</AppText>
         <View style={styles.caption}>
           <AppText variant="caption" color={caption.color}>
             {caption.text}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useJob } from '@/hooks/jobs/useJob';
+import { useOpenJobTab } from '@/hooks/jobs/useOpenJobTab';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDayAndTime } from '@/utils/dateFormats';
 import { isJobActive } from '@/utils/jobState';
@@ -9,6 +10,7 @@ import { formatJobTitle, summarizeJob } from '@/utils/tickets';
 
 export function LinkedJobRow({ jobId }: { jobId: string }): ReactElement {
   const navigation = useAppNavigation();
+  const openJobTab = useOpenJobTab();
   const { data: job, isError } = useJob(jobId);
 
   if (job === undefined) {
@@ -27,7 +29,7 @@ export function LinkedJobRow({ jobId }: { jobId: string }): ReactElement {
     if (isCompleted) {
       navigation.navigate('Invoice', { jobId });
     } else {
-      navigation.navigate('Tabs', { screen: 'Job' }, { pop: true });
+      openJobTab();
     }
   }
 

@@ -106,7 +106,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  removeIcon: { padding: spacing.xs, borderRadius: radii.chip, backgroundColor: colors.page },
+  removeIcon: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.chip,
+    backgroundColor: colors.page,
+  },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   sourceButton: { flexGrow: 1 },
 });

@@ -1,26 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
+import { useAppState } from '@/hooks/useAppState';
 import { useSession } from '@/hooks/useSession';
 import { unwrapResult } from '@/services/api/apiClient';
 import { invalidateJob, patchCachedJob } from '@/services/queries/jobQueries';
 import type { Job } from '@/types/models';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
 /** `isThreadCurrent` is false while the screen may lack a message that the backend has. */
 export function useMarkMessagesRead(job: Job, isThreadCurrent: boolean): void {
   const { api, queryClient } = useSession();
   const isFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'active',
-  );
+  const isInForeground = useAppState() !== 'background';
   const { mutate: markMessagesRead } = useMutation({
     mutationFn: () =>
       unwrapResult(api.POST('/api/jobs/{id}/messages/read', { params: { path: { id: job.id } } })),
@@ -31,7 +23,8 @@ export function useMarkMessagesRead(job: Job, isThreadCurrent: boolean): void {
     },
   });
 
-  const shouldMarkRead = isFocused && isAppActive && isThreadCurrent && job.unreadMessageCount > 0;
+  const shouldMarkRead =
+    isFocused && isInForeground && isThreadCurrent && job.unreadMessageCount > 0;
   // job.serverTime changes with each refetch, which retries a failed request after a reconnect.
   useEffect(() => {
     if (shouldMarkRead) {

@@ -29,13 +29,16 @@ export function storeMessage(queryClient: QueryClient, message: Message): void {
   if (pages.some(({ items }) => items.some(({ id }) => id === message.id))) {
     return;
   }
+  const hasFetchFailed = queryClient.getQueryState(queryKey)?.status === 'error';
   const [newestPage = { items: [], nextCursor: null }, ...olderPages] = pages;
   queryClient.setQueryData<Thread>(queryKey, {
     pages: [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages],
     pageParams,
   });
-  // A reply that is still in flight may predate this message, so the request starts again.
-  void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+  // A reply in flight may predate this message, and storing it has cleared a failed fetch's error.
+  if (hasFetchFailed || queryClient.isFetching({ queryKey }) > 0) {
+    void queryClient.refetchQueries({ queryKey });
+  }
 }
 
 export function removeOlderPages(queryClient: QueryClient, jobId: string): void {

@@ -7,7 +7,15 @@ import type { Ticket, TicketMessage } from '@/types/models';
 import { buildTicket, getTimestamp } from './records';
 import { getPage, getRecordById, type ServerState } from './serverState';
 
+type TicketForm = Pick<Ticket, 'category' | 'description'> & {
+  clientId: string;
+  jobId?: string;
+  photos?: File | File[];
+};
+
 export function createTicketRoutes(state: ServerState): Hono {
+  const ticketByClientId = new Map<string, Ticket>();
+
   return new Hono()
     .get('/tickets', (context) => {
       const activeTickets = state.tickets.filter((ticket) =>
@@ -20,18 +28,28 @@ export function createTicketRoutes(state: ServerState): Hono {
       });
     })
     .post('/tickets', async (context) => {
-      const { category, description, jobId } = await context.req.parseBody<
-        Pick<Ticket, 'category' | 'description'> & { jobId?: string }
-      >();
-      const ticket = buildTicket({ category, description, jobId: jobId ?? null });
+      const form = await context.req.parseBody<TicketForm>({ all: true });
+      const storedTicket = ticketByClientId.get(form.clientId);
+      if (storedTicket !== undefined) {
+        return context.json(storedTicket, 200);
+      }
+      const { category, description, jobId = null, photos = [] } = form;
+      const photoUrls = [photos].flat().map(() => `/api/photos/${randomUUID()}`);
+      const ticket = buildTicket({ category, description, jobId, photoUrls });
+      ticketByClientId.set(form.clientId, ticket);
       state.tickets.unshift(ticket);
       return context.json(ticket, 201);
     })
     .get('/tickets/:id', (context) => context.json(getRecordById(context, state.tickets)))
     .post('/tickets/:id/messages', async (context) => {
       const ticket = getRecordById(context, state.tickets);
+      const reply = await context.req.json<Pick<TicketMessage, 'clientId' | 'body'>>();
+      const storedMessage = ticket.messages.find(({ clientId }) => clientId === reply.clientId);
+      if (storedMessage !== undefined) {
+        return context.json(storedMessage, 200);
+      }
       const message: TicketMessage = {
-        ...(await context.req.json()),
+        ...reply,
         id: randomUUID(),
         ticketId: ticket.id,
         author: 'worker',
