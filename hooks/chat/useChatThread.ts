@@ -1,5 +1,7 @@
 import {
+  skipToken,
   useInfiniteQuery,
+  useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -19,7 +21,6 @@ import type { Job, Message, Page } from '@/types/models';
 import { buildMessageRows, type MessageRow, type UnsentMessage } from '@/utils/messageRows';
 
 import { useClosedThreadDraft } from './useDraft';
-import { useLocalQueryData } from './useLocalQueryData';
 
 export interface ChatThread {
   query: UseInfiniteQueryResult<Message[]>;
@@ -58,7 +59,10 @@ export function useChatThread(job: Job): ChatThread {
   const query = useMessages(job.id);
   const isOpen = useIsChatOpen(job);
   const pendingMessages = usePendingMessages();
-  const refusedMessages = useLocalQueryData<UnsentMessage[]>(getRefusedMessagesKey(job.id));
+  const { data: refusedMessages } = useQuery<UnsentMessage[]>({
+    queryKey: getRefusedMessagesKey(job.id),
+    queryFn: skipToken,
+  });
   const closedDraft = useClosedThreadDraft(job.id, !isOpen);
 
   // FlashList scrolls to its end whenever `data` changes identity.

@@ -1,10 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { getDraftKey } from '@/services/queries/messageQueries';
 import type { UnsentMessage } from '@/utils/messageRows';
 
-import { useLocalQueryData } from './useLocalQueryData';
+/** A write per keystroke would queue up in SQLite ahead of the message itself. */
+const SAVE_DELAY_MS = 1000;
+const EMPTY_DRAFT: UnsentMessage = { clientId: '', body: '' };
 
 interface Draft {
   text: string;
@@ -16,25 +19,40 @@ interface Draft {
 /** Each edit gets a new client id, so repeating a send is idempotent and an edit is never ignored. */
 export function useDraft(threadId: string): Draft {
   const queryClient = useQueryClient();
-  const queryKey = getDraftKey(threadId);
-  const draft = useLocalQueryData<UnsentMessage>(queryKey);
+  const savedDraft = queryClient.getQueryData<UnsentMessage>(getDraftKey(threadId)) ?? EMPTY_DRAFT;
+  const draftRef = useRef(savedDraft);
+  const [text, setRenderedText] = useState(savedDraft.body);
+
+  const saveDraft = useCallback(() => {
+    queryClient.setQueryData(getDraftKey(threadId), draftRef.current);
+  }, [queryClient, threadId]);
+
+  useEffect(() => {
+    const timer = setTimeout(saveDraft, SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text, saveDraft]);
+  // Saves on unmount.
+  useEffect(() => saveDraft, [saveDraft]);
 
   function setText(body: string): void {
-    queryClient.setQueryData<UnsentMessage>(queryKey, { clientId: randomUUID(), body });
+    draftRef.current = { clientId: randomUUID(), body };
+    setRenderedText(body);
   }
 
   return {
-    text: draft?.body ?? '',
+    text,
     setText,
     async submitDraft(sendMessage) {
-      if (draft === undefined) {
+      const { clientId, body } = draftRef.current;
+      // A second tap can arrive before the cleared composer has rendered.
+      if (body === '') {
         return;
       }
-      await sendMessage({ clientId: draft.clientId, body: draft.body.trim() });
+      await sendMessage({ clientId, body: body.trim() });
       // Text that was typed during the send stays in the composer.
-      const currentText = queryClient.getQueryData<UnsentMessage>(queryKey)?.body ?? '';
-      if (currentText.startsWith(draft.body)) {
-        setText(currentText.slice(draft.body.length).trimStart());
+      if (draftRef.current.body.startsWith(body)) {
+        setText(draftRef.current.body.slice(body.length).trimStart());
+        saveDraft();
       }
     },
   };
@@ -45,5 +63,6 @@ export function useClosedThreadDraft(
   threadId: string,
   isClosed: boolean,
 ): UnsentMessage | undefined {
-  return useLocalQueryData(getDraftKey(threadId), isClosed);
+  const { data } = useQuery<UnsentMessage>({ queryKey: getDraftKey(threadId), queryFn: skipToken });
+  return isClosed ? data : undefined;
 }
