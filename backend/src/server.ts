@@ -65,7 +65,7 @@ export async function startServer(
     runtime,
     async close() {
       await Promise.all(taskRunners.map((runner) => runner.stop()));
-      drainConnections();
+      await drainConnections();
       await runtime.realtime.close();
     },
   };

@@ -72,3 +72,8 @@ export function createPool(
   onListenClient(pool, startHeartbeat);
   return pool;
 }
+
+/** `pool.end()` drops the queries that wait for a client. This one queues behind them. */
+export async function flushPool(pool: pg.Pool): Promise<void> {
+  await pool.query('select 1').catch((error: unknown) => logError('Pool flush failed', error));
+}

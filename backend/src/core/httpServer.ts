@@ -1,5 +1,6 @@
 import { createServer, type RequestListener, type Server, type ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 
 // Longer than the 60 s for which proxies reuse a connection, or they would race its closing.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
@@ -8,8 +9,8 @@ const DRAIN_DELAY_MS = 500;
 
 interface DrainableServer {
   httpServer: Server;
-  /** Closes each connection once it has no response in flight. */
-  drainConnections: () => void;
+  /** Ends keep-alive. Await it before `httpServer.close()`, which then waits for responses only. */
+  drainConnections: () => Promise<void>;
 }
 
 /** `httpServer.close()` alone waits for keep-alive clients and for phones that have lost signal. */
@@ -41,8 +42,10 @@ export function createDrainableServer(handleRequest: RequestListener): Drainable
     }
   }
 
-  function drainConnections(): void {
+  async function drainConnections(): Promise<void> {
     isDraining = true;
+    await delay(DRAIN_DELAY_MS);
+    // The last connections to be accepted get the same time to send their request.
     setTimeout(closeConnections, DRAIN_DELAY_MS).unref();
   }
 

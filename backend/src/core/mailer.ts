@@ -1,10 +1,18 @@
 import nodemailer from 'nodemailer';
+import { z } from 'zod';
 
 import type { Config } from '../config.js';
-import { createOutageError } from './errors.js';
+import { createOutageError, createValidationError } from './errors.js';
+import { logError } from './logger.js';
 
 // The app times out at 15 s, and must receive the 503 before then.
 const SMTP_TIMEOUT_MS = 6000;
+
+// Status 5.7.x is a policy refusal, such as a missing SMTP login, whatever the recipient.
+const rejectedRecipientErrorSchema = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^(501|550|553)[ -](?!5\.7\.)/),
+});
 
 export interface Mail {
   to: string;
@@ -29,6 +37,10 @@ export function createSmtpMailer(config: Config): Mailer {
       try {
         await transport.sendMail({ from: config.MAIL_FROM, ...mail });
       } catch (error) {
+        if (rejectedRecipientErrorSchema.safeParse(error).success) {
+          logError('The mail server rejected a recipient', error);
+          throw createValidationError('email', 'The mail server does not accept this address');
+        }
         throw createOutageError('The mail server', error);
       }
     },

@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 
-import { createPool, onListenClient } from './connectionPool.js';
+import { createPool, flushPool, onListenClient } from './connectionPool.js';
 import { logError } from './logger.js';
 
 // One client listens and one publishes. A second publisher would reorder events.
@@ -15,10 +15,6 @@ interface RealtimeAdapter {
   events: EventEmitter<{ listen: [] }>;
   /** Publishes the queued events, then closes the connections. Call after `io.close()`. */
   close(): Promise<void>;
-}
-
-function logAdapterError(error: unknown): void {
-  logError('Socket.IO adapter failed', error);
 }
 
 /** The PostgreSQL adapter, which by itself leaks its LISTEN client whenever a connection fails. */
@@ -47,12 +43,13 @@ export function createRealtimeAdapter(databaseUrl: string): RealtimeAdapter {
   });
 
   return {
-    adapterFactory: createAdapter(pool, { errorHandler: logAdapterError }),
+    adapterFactory: createAdapter(pool, {
+      errorHandler: (error) => logError('Socket.IO adapter failed', error),
+    }),
     events,
     async close() {
       isClosed = true;
-      // end() drops the queries that wait for a client. This one queues behind them.
-      await pool.query('select 1').catch(logAdapterError);
+      await flushPool(pool);
       discardListenClient();
       await pool.end();
     },

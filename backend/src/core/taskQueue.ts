@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 
-import { createPool } from './connectionPool.js';
+import { createPool, flushPool } from './connectionPool.js';
 import type { Executor } from './database.js';
 import { describeError, logError, logger } from './logger.js';
 import type { Runtime } from './runtime.js';
@@ -66,6 +66,17 @@ async function runTask(
   });
 }
 
+/** graphile-worker caches a failure of its first poll, and then never runs a task. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) => {
+      reject(new Error('The first poll of the task queue failed', { cause: error }));
+    });
+  });
+}
+
 export async function startTaskRunner(
   runtime: Runtime,
   tasks: Task[],
@@ -93,9 +104,12 @@ export async function startTaskRunner(
     gracefulShutdownAbortTimeout: SHUTDOWN_ABORT_DELAY_MS,
     logger: taskQueueLogger,
   });
+  await waitForFirstPoll(runner);
   return {
     async stop() {
       await runner.stop();
+      // stop() does not wait for the queries that store the last tasks' results.
+      await flushPool(pool);
       await pool.end();
     },
   };
