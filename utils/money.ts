@@ -1,4 +1,8 @@
+import { code as findCurrency } from 'currency-codes';
+
 import { DEVICE_LOCALE } from './locale';
+
+const DEFAULT_DECIMAL_COUNT = 2;
 
 interface CurrencyFormat {
   formatter: Intl.NumberFormat;
@@ -8,18 +12,25 @@ interface CurrencyFormat {
 
 const formatByCurrency = new Map<string, CurrencyFormat>();
 
+function createFormatter(currency: string, decimalCount: number): Intl.NumberFormat {
+  return new Intl.NumberFormat(DEVICE_LOCALE, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
+  });
+}
+
 function getCurrencyFormat(currency: string): CurrencyFormat {
   let format = formatByCurrency.get(currency);
   if (format === undefined) {
-    const options = { style: 'currency', currency } as const;
-    const formatter = new Intl.NumberFormat(DEVICE_LOCALE, options);
-    const wholeUnitFormatter = new Intl.NumberFormat(DEVICE_LOCALE, {
-      ...options,
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    });
-    const decimalCount = formatter.resolvedOptions().maximumFractionDigits ?? 0;
-    format = { formatter, wholeUnitFormatter, minorUnitsPerMajorUnit: 10 ** decimalCount };
+    // Minor units follow ISO 4217. Intl's default varies by platform: IQD has 3 on iOS, 0 on Android.
+    const decimalCount = findCurrency(currency)?.digits ?? DEFAULT_DECIMAL_COUNT;
+    format = {
+      formatter: createFormatter(currency, decimalCount),
+      wholeUnitFormatter: createFormatter(currency, 0),
+      minorUnitsPerMajorUnit: 10 ** decimalCount,
+    };
     formatByCurrency.set(currency, format);
   }
   return format;
