@@ -10,7 +10,6 @@ import { getPage, getRecordById, type ServerState } from './serverState';
 type TicketForm = Pick<Ticket, 'category' | 'description'> & {
   clientId: string;
   jobId?: string;
-  photos?: File | File[];
 };
 
 export function createTicketRoutes(state: ServerState): Hono {
@@ -28,12 +27,13 @@ export function createTicketRoutes(state: ServerState): Hono {
       });
     })
     .post('/tickets', async (context) => {
-      const form = await context.req.parseBody<TicketForm>({ all: true });
+      const form = await context.req.parseBody<TicketForm>();
       const storedTicket = ticketByClientId.get(form.clientId);
       if (storedTicket !== undefined) {
         return context.json(storedTicket, 200);
       }
-      const { category, description, jobId = null, photos = [] } = form;
+      const { category, description, jobId = null } = form;
+      const { photos = [] } = await context.req.parseBody({ all: true });
       const photoUrls = [photos].flat().map(() => `/api/photos/${randomUUID()}`);
       const ticket = buildTicket({ category, description, jobId, photoUrls });
       ticketByClientId.set(form.clientId, ticket);
