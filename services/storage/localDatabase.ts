@@ -1,23 +1,6 @@
 import type { AppServices, SqlDatabase } from '@/services/appServices';
 
-/** Entry N upgrades schema version N to N + 1. Append only: a released entry never changes. */
-const MIGRATIONS = [
-  `CREATE TABLE data_owner (id INTEGER PRIMARY KEY CHECK (id = 1), worker_id TEXT NOT NULL);
-   CREATE TABLE cached_queries (
-     query_hash TEXT PRIMARY KEY,
-     data TEXT NOT NULL,
-     updated_at INTEGER NOT NULL
-   );
-   CREATE TABLE outbox_entries (
-     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
-     queue_name TEXT NOT NULL,
-     entry TEXT NOT NULL
-   );`,
-  `CREATE TABLE raised_alerts (
-     alert_id TEXT PRIMARY KEY,
-     is_withdrawn INTEGER NOT NULL DEFAULT 0
-   );`,
-];
+import { migrateDatabase, MIGRATIONS } from './migrations';
 
 /** expo-sqlite runs overlapping async calls in no fixed order, and the app's writes rely on one. */
 function serializeStatements(database: SqlDatabase): SqlDatabase {
@@ -38,12 +21,7 @@ function serializeStatements(database: SqlDatabase): SqlDatabase {
 
 export async function openLocalDatabase(services: AppServices): Promise<SqlDatabase> {
   const database = serializeStatements(await services.openDatabase());
-  const [pragma] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  for (let version = pragma?.user_version ?? 0; version < MIGRATIONS.length; version += 1) {
-    await database.execAsync(
-      `BEGIN; ${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}; COMMIT;`,
-    );
-  }
+  await migrateDatabase(database, MIGRATIONS);
   return database;
 }
 
