@@ -1,5 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import type { ExportedConfig } from 'expo/config-plugins';
+
+import appConfig from './app.config';
+
 function introspectConfig(settings: Record<string, string> = {}) {
   const output = execFileSync(
     process.execPath,
@@ -97,4 +101,26 @@ describe('a build with settings', () => {
       hasGoogleMapsKey: { android: true, ios: true },
     });
   });
+});
+
+it("adds the database's backup exclusion to Expo's AppDelegate template", async () => {
+  const path = 'package/ios/HelloWorld/AppDelegate.swift';
+  const templatePath = require.resolve('expo/template.tgz');
+  const contents = execFileSync('tar', ['-xzOf', templatePath, path], { encoding: 'utf8' });
+  const config: ExportedConfig = appConfig;
+
+  const result = await config.mods?.ios?.appDelegate?.({
+    ...config,
+    modRawConfig: config,
+    modResults: { path, contents, language: 'swift' },
+    modRequest: {
+      projectRoot: __dirname,
+      platformProjectRoot: __dirname,
+      platform: 'ios',
+      modName: 'appDelegate',
+      introspect: true,
+    },
+  });
+
+  expect(result?.modResults.contents).toContain('isExcludedFromBackup = true');
 });

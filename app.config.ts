@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import {
+  CodeGenerator,
+  withAppDelegate,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const PAGE_COLOR = '#0f172a';
 const ACCENT_COLOR = '#0ea5e9';
@@ -95,7 +100,36 @@ const config: ExpoConfig = {
 };
 
 // expo-task-manager always adds the "fetch" background mode, which no task here uses.
-export default withInfoPlist(config, (plistConfig) => {
-  plistConfig.modResults.UIBackgroundModes = ['location', 'processing'];
-  return plistConfig;
-});
+const withBackgroundModes: ConfigPlugin = (baseConfig) =>
+  withInfoPlist(baseConfig, (plistConfig) => {
+    plistConfig.modResults.UIBackgroundModes = ['location', 'processing'];
+    return plistConfig;
+  });
+
+// expo-sqlite stores its files in Documents/SQLite.
+const BACKUP_EXCLUSION_SWIFT = `    do {
+      var databaseDirectory = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+        .appendingPathComponent("SQLite", isDirectory: true)
+      var resourceValues = URLResourceValues()
+      resourceValues.isExcludedFromBackup = true
+      try FileManager.default.createDirectory(at: databaseDirectory, withIntermediateDirectories: true)
+      try databaseDirectory.setResourceValues(resourceValues)
+    } catch {
+      NSLog("Cannot exclude Documents/SQLite from backups: %@", error.localizedDescription)
+    }`;
+
+// iOS has no setting like allowBackup, and it can purge Caches, which would lose the outbox.
+const withDatabaseBackupExclusion: ConfigPlugin = (baseConfig) =>
+  withAppDelegate(baseConfig, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'database-backup-exclusion',
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
+
+export default withDatabaseBackupExclusion(withBackgroundModes(config));
