@@ -1,8 +1,11 @@
 import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
 
+import type { Coordinates } from '@/types/geo';
+
 import { DEVICE_LOCALE } from './locale';
 
 export const METERS_PER_KILOMETER = 1000;
+const COORDINATE_DECIMAL_COUNT = 5;
 const METER_ROUNDING_STEP = 10;
 
 const kilometerFormatter = new Intl.NumberFormat(DEVICE_LOCALE, {
@@ -34,4 +37,8 @@ export function formatCountdown(remainingMs: number): string {
   const minutes = Math.floor(totalSeconds / secondsInMinute);
   const seconds = totalSeconds % secondsInMinute;
   return minutes === 0 ? `${seconds} s` : `${minutes} min ${seconds} s`;
+}
+
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`;
 }

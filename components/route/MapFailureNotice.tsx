@@ -2,13 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import type { Coordinates } from '@/types/geo';
+import { formatCoordinates } from '@/utils/measurements';
 
 const TILE_TIMEOUT_MS = 3000;
-const COORDINATE_DECIMAL_COUNT = 5;
-
-function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(COORDINATE_DECIMAL_COUNT)}, ${lng.toFixed(COORDINATE_DECIMAL_COUNT)}`;
-}
 
 interface MapFailureNoticeProps {
   site: Coordinates;

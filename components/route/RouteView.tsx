@@ -9,7 +9,9 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useRouteGuidance } from '@/hooks/jobs/useRouteGuidance';
 import { useServices } from '@/hooks/useAppRuntime';
 import type { SiteMapProps } from '@/services/appServices';
+import { useConnectivityStore } from '@/stores/connectivityStore';
 import type { RoutableJob } from '@/utils/jobState';
+import { formatCoordinates } from '@/utils/measurements';
 
 import { ArrivalControls } from './ArrivalControls';
 import { MapFailureNotice } from './MapFailureNotice';
@@ -22,7 +24,10 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
   const insets = useSafeAreaInsets();
   const site = { lat: job.lat, lng: job.lng };
   const { position, progress, line } = useRouteGuidance(job.id, site);
-  const [cameraMode, setCameraMode] = useState<SiteMapProps['cameraMode']>('overview');
+  const isConnected = useConnectivityStore((state) => state.isConnected);
+  const [cameraMode, setCameraMode] = useState<SiteMapProps['cameraMode']>(
+    job.state === 'en_route' ? 'follow' : 'overview',
+  );
   const [hasTiles, setHasTiles] = useState(false);
   const handleTilesLoaded = useCallback(() => setHasTiles(true), []);
   const isFollowing = cameraMode === 'follow';
@@ -65,7 +70,13 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
         contentContainerStyle={[styles.panelContent, { paddingBottom: insets.bottom + spacing.md }]}
       >
         {progress ? <RouteSummary progress={progress} /> : <PositionNotice />}
-        <SummaryRow icon="location" tone="warning" title={job.addressFull ?? job.addressArea} />
+        <SummaryRow
+          icon="location"
+          tone="warning"
+          title={job.addressFull ?? job.addressArea}
+          // Tiles can fail after the first ones have loaded, and the map does not report that.
+          subtitle={hasTiles && !isConnected ? formatCoordinates(site) : undefined}
+        />
         <ArrivalControls job={job} position={position} />
       </ScrollView>
     </View>
