@@ -36,13 +36,17 @@ function watchReconnection(publicApi: ApiClient, onReconnect: () => void): Unsub
   };
 }
 
-function watchNetwork(connectivity: ConnectivityService, onRestored: () => void): Unsubscribe {
-  let wasConnected = true;
-  return connectivity.onChange((isConnected) => {
-    if (isConnected && !wasConnected) {
-      onRestored();
+/** Calls `onNewNetwork` when a network returns or replaces another, as cellular replaces Wi-Fi. */
+function watchNetwork(connectivity: ConnectivityService, onNewNetwork: () => void): Unsubscribe {
+  let previousState: { isConnected: boolean; networkType?: string } | undefined;
+  return connectivity.onChange((isConnected, networkType) => {
+    const hasChanged =
+      previousState !== undefined &&
+      (!previousState.isConnected || previousState.networkType !== networkType);
+    if (isConnected && hasChanged) {
+      onNewNetwork();
     }
-    wasConnected = isConnected;
+    previousState = { isConnected, networkType };
     setConnected(isConnected);
   });
 }
@@ -64,7 +68,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
 
   const stopWatchingReconnection = watchReconnection(publicApi, synchronizeSession);
   const stopWatchingNetwork = watchNetwork(services.connectivity, () => {
-    // A socket from before the outage can look connected until its ping times out.
+    // A socket on the previous network can look connected until its ping times out.
     void sessionManager.restoreSession().then((session) => session?.reconnectSocket());
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

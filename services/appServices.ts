@@ -68,8 +68,11 @@ export interface PushGateway {
 }
 
 export interface ConnectivityService {
-  /** Reports the current state and each change. A hint only: it never blocks a request. */
-  onChange(listener: (isConnected: boolean) => void): Unsubscribe;
+  /**
+   * Reports the current state and each change. A hint only: it never blocks a request.
+   * `networkType` is `wifi`, `cellular` or similar, where the device reports it.
+   */
+  onChange(listener: (isConnected: boolean, networkType?: string) => void): Unsubscribe;
 }
 
 export type SqlValue = string | number | null;
@@ -94,7 +97,7 @@ export interface SiteMapProps {
   insets?: { top: number; bottom: number };
   /** Called when the user drags the map. Without it the map ignores gestures. */
   onPan?: () => void;
-  /** Called once tiles have rendered. It is never called when they fail to load. */
+  /** Called once tiles have rendered. The map has no event for tiles that fail to load. */
   onTilesLoaded?: () => void;
   accessibilityLabel: string;
 }

@@ -15,10 +15,23 @@ const ROAD_ROUTE: Route = {
   averageSpeedKmh: 30,
 };
 
-async function openRoadRoute() {
+async function openJobWithRoadRoute() {
   const job = buildJob({ state: 'en_route' });
-  const phone = await openJob(job, ORIGIN);
+  const phone = await createPhoneWithJob(job, ORIGIN);
   phone.server.state.route = ROAD_ROUTE;
+  await launchOnJobTab(phone);
+  return { job, phone };
+}
+
+async function openJobWithMapSpy() {
+  const phone = await createPhoneWithJob(buildJob({ state: 'accepted' }), ORIGIN);
+  const mapSpy = jest.spyOn(phone.services, 'SiteMap');
+  await launchOnJobTab(phone);
+  return { getCameraMode: () => mapSpy.mock.lastCall?.[0].cameraMode };
+}
+
+async function openRoadRoute() {
+  const { job, phone } = await openJobWithRoadRoute();
   await openMap();
   await screen.findByTestId('map-road-route');
   await phone.waitUntilSynchronized();
@@ -74,19 +87,29 @@ it('requests no new line right after the previous one', async () => {
   expect(getRouteRequests()).toEqual([ORIGIN]);
 });
 
+it.each([
+  ['Navigate', 'follow'],
+  ['View map', 'overview'],
+])('opens from %s with the camera mode %s', async (buttonName, expectedMode) => {
+  const { getCameraMode } = await openJobWithMapSpy();
+
+  await pressControl('button', buttonName);
+
+  await waitFor(() => expect(getCameraMode()).toBe(expectedMode));
+});
+
 it('follows the worker after Recenter', async () => {
-  const phone = await createPhoneWithJob(buildJob(), ORIGIN);
-  const mapSpy = jest.spyOn(phone.services, 'SiteMap');
-  await launchOnJobTab(phone);
+  const { getCameraMode } = await openJobWithMapSpy();
   await openMap();
 
   await pressControl('button', 'Recenter on me');
 
-  await waitFor(() => expect(mapSpy.mock.lastCall[0].cameraMode).toBe('follow'));
+  await waitFor(() => expect(getCameraMode()).toBe('follow'));
 });
 
-it('shows the cached line after a relaunch without a signal', async () => {
-  const { phone } = await openRoadRoute();
+it('shows the line after a relaunch without a signal, although the map was never opened', async () => {
+  const { phone } = await openJobWithRoadRoute();
+  await waitFor(async () => expect(await phone.dumpDatabase()).toContain('routeType'));
   phone.setSignal(false);
 
   await phone.launchApp();
@@ -96,14 +119,27 @@ it('shows the cached line after a relaunch without a signal', async () => {
   expect(await screen.findByText('4.6 km')).toBeVisible();
 });
 
-it('shows the direct distance with no line and no signal', async () => {
-  const phone = await openJob(buildJob(), ORIGIN);
-  phone.setSignal(false);
+it('shows the direct distance when no line could be loaded', async () => {
+  const job = buildJob();
+  const phone = await createPhoneWithJob(job, ORIGIN);
+  phone.server.overrideRoute(`POST /api/jobs/${job.id}/route`, {
+    status: 503,
+    code: 'service_unavailable',
+  });
+  await launchOnJobTab(phone);
 
   await openMap();
 
   await screen.findByText(/Direct distance/);
   expect(screen.getByText('3.5 km')).toBeVisible();
+});
+
+it("shows the site's coordinates when the signal is lost after the first tiles", async () => {
+  const { phone } = await openRoadRoute();
+
+  phone.setSignal(false);
+
+  expect(await screen.findByText('40.27730, -76.78635')).toBeVisible();
 });
 
 it('shows the coordinates when the tiles fail', async () => {

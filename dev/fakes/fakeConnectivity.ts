@@ -1,24 +1,26 @@
-import type { ConnectivityService } from '@/services/appServices';
+import { createStore } from 'zustand/vanilla';
 
-import { createEmitter } from './emitter';
+import type { ConnectivityService } from '@/services/appServices';
 
 export interface FakeConnectivity extends ConnectivityService {
   /** Changes the reported state only. Requests still reach the server. */
   setConnected(isConnected: boolean): void;
+  setNetworkType(networkType: string): void;
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
-  const emitter = createEmitter<boolean>();
-  let isCurrentlyConnected = true;
+  const store = createStore(() => ({ isConnected: true, networkType: 'wifi' }));
 
   return {
-    setConnected(isConnected) {
-      isCurrentlyConnected = isConnected;
-      emitter.emit(isConnected);
-    },
+    setConnected: (isConnected) => store.setState({ isConnected }),
+    setNetworkType: (networkType) => store.setState({ networkType }),
     onChange(listener) {
-      listener(isCurrentlyConnected);
-      return emitter.subscribe(listener);
+      function reportState(): void {
+        const { isConnected, networkType } = store.getState();
+        listener(isConnected, networkType);
+      }
+      reportState();
+      return store.subscribe(reportState);
     },
   };
 }

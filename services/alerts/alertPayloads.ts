@@ -7,8 +7,9 @@ import type { ApiSchemas, Extension, Message, TicketMessage } from '@/types/mode
 import { isJobActive } from '@/utils/jobState';
 import { formatOfferDistance } from '@/utils/offers';
 
-// Each id equals that of the backend's push for the same event. No text holds a street or a
-// message body, because a notification is readable on a locked screen.
+// A build without a relay gets no pushes, so the app builds the same alerts from its own data.
+// e2e/alerts.spec.ts checks that each equals the backend's push, whose id removes the duplicate.
+// No text holds a street or a message body, because a notification is readable on a locked screen.
 
 type ServerJob = ApiSchemas['Job'];
 

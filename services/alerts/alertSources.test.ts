@@ -197,6 +197,18 @@ it("alerts for the customer's chat message and not for the worker's own", async 
   expect(await getSettledAlertIds(phone)).toEqual(['chat_message:message-1']);
 });
 
+it('alerts for a chat message that was sent while the socket was down', async () => {
+  const job = buildJob();
+  const phone = await launchOnlineSession({ jobs: [job] });
+  phone.setSignal(false);
+  phone.server.state.messages.push(buildMessage({ id: 'message-1', jobId: job.id }));
+  job.unreadMessageCount = 1;
+
+  phone.setSignal(true);
+
+  await waitFor(() => expect(getShownAlertIds(phone)).toEqual(['chat_message:message-1']));
+});
+
 it("alerts for an agent's reply to a ticket", async () => {
   const ticket = buildTicket();
   ticket.messages.push({

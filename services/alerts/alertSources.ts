@@ -4,7 +4,9 @@ import { getCachedCurrentJob, getCachedJob } from '@/services/queries/jobQueries
 import { watchOfferList } from '@/services/queries/offerQueries';
 import { watchQueryData, type QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
+import { getThreadQuery } from '@/services/queries/threadQueries';
 import type { WorkerSocket } from '@/services/realtime/workerSocket';
+import type { Job } from '@/types/models';
 
 import {
   buildBackOfficeAlerts,
@@ -49,12 +51,29 @@ function watchSocketEvents(sources: AlertSources, { raiseAlert }: AlertPresenter
   });
 }
 
-function watchCurrentJob({ queryClient }: AlertSources, presenter: AlertPresenter): Unsubscribe {
+/** Covers a message that the socket missed. One that it delivered has left the thread fresh. */
+async function raiseUnreadMessageAlert(
+  context: QueryContext,
+  presenter: AlertPresenter,
+  job: Job,
+): Promise<void> {
+  const { pages } = await context.queryClient.fetchInfiniteQuery(getThreadQuery(context, job.id));
+  const latestMessage = pages[0]?.items.find(({ author }) => author === 'customer');
+  if (latestMessage !== undefined) {
+    presenter.raiseAlert(buildChatAlert(latestMessage, job));
+  }
+}
+
+function watchCurrentJob(context: QueryContext, presenter: AlertPresenter): Unsubscribe {
+  const { queryClient } = context;
   let previousJob = getCachedCurrentJob(queryClient);
   return watchQueryData(queryClient, queryKeys.currentJob, () => {
     const job = getCachedCurrentJob(queryClient);
     if (job !== null && job.id === previousJob?.id) {
       buildJobChangeAlerts(previousJob, job).forEach(presenter.raiseAlert);
+    }
+    if (job !== null && job.unreadMessageCount > (previousJob?.unreadMessageCount ?? 0)) {
+      void Promise.allSettled([raiseUnreadMessageAlert(context, presenter, job)]);
     }
     previousJob = job;
   });

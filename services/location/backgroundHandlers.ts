@@ -8,11 +8,20 @@ import type { Position } from '@/types/geo';
 import { readPosition } from './readPosition';
 
 const BACKGROUND_UPLOAD_INTERVAL_MS = 300_000;
-const UPLOAD_RETRY_INTERVAL_MS = 45_000;
+/** Shorter than Android's 60 s between positions, so that each of those can retry. */
+const RETRY_INTERVAL_MS = 45_000;
 
 /** The absolute value keeps a clock that was set back from suspending the uploads. */
 function getElapsedMs(sinceMs: number): number {
   return Math.abs(Date.now() - sinceMs);
+}
+
+/** Android runs timers only during a task, so the socket and the outboxes cannot retry on their own. */
+async function reconnectAndFlush(session: WorkerSession): Promise<void> {
+  await Promise.allSettled([
+    session.statusOutbox.flush(),
+    session.ensureSocketConnection().then(session.chatOutbox.flush),
+  ]);
 }
 
 /** No step's failure stops the next one, and the next run retries it. */
@@ -20,12 +29,11 @@ async function synchronizeInBackground(
   session: WorkerSession,
   position: Position | null,
 ): Promise<void> {
-  const { queryClient, locationReporter, statusOutbox, chatOutbox } = session;
+  const { queryClient, locationReporter } = session;
   const shouldUpload = position !== null && locationReporter.isTracking();
   await Promise.allSettled([
     shouldUpload ? locationReporter.uploadPosition(position) : undefined,
-    statusOutbox.flush(),
-    chatOutbox.flush(),
+    reconnectAndFlush(session),
   ]);
   if (locationReporter.isTracking()) {
     // Storing these replies raises the alerts that a suspended socket missed.
@@ -42,7 +50,8 @@ export function createBackgroundHandlers(
   location: LocationService,
   sessionManager: SessionManager,
 ): BackgroundTaskHandlers {
-  let attemptedAtMs = 0;
+  let uploadAttemptedAtMs = 0;
+  let flushedAtMs = 0;
 
   // iOS ignores timeInterval and delivers positions continuously, so uploads are throttled here.
   function isUploadDue({ locationReporter }: WorkerSession): boolean {
@@ -50,16 +59,22 @@ export function createBackgroundHandlers(
       locationReporter.isTracking() &&
       getElapsedMs(locationReporter.store.getState().uploadedAtMs) >=
         BACKGROUND_UPLOAD_INTERVAL_MS &&
-      getElapsedMs(attemptedAtMs) >= UPLOAD_RETRY_INTERVAL_MS
+      getElapsedMs(uploadAttemptedAtMs) >= RETRY_INTERVAL_MS
     );
   }
 
   return {
     async onPosition(position) {
       const session = await sessionManager.restoreSession();
-      if (session !== null && isUploadDue(session)) {
-        attemptedAtMs = Date.now();
+      if (session === null) {
+        return;
+      }
+      if (isUploadDue(session)) {
+        uploadAttemptedAtMs = Date.now();
         await synchronizeInBackground(session, position);
+      } else if (getElapsedMs(flushedAtMs) >= RETRY_INTERVAL_MS) {
+        flushedAtMs = Date.now();
+        await reconnectAndFlush(session);
       }
     },
     async onPeriodicRun() {

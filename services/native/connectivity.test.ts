@@ -35,5 +35,14 @@ it.each([
 
   addEventListener.mock.lastCall[0](state);
 
-  expect(listener).toHaveBeenCalledWith(expected);
+  expect(listener.mock.lastCall[0]).toBe(expected);
+});
+
+it('reports the network type', () => {
+  const listener = jest.fn();
+  createConnectivityService('https://api.example.com').onChange(listener);
+
+  addEventListener.mock.lastCall[0]({ isConnected: true, type: 'cellular' });
+
+  expect(listener).toHaveBeenCalledWith(true, 'cellular');
 });

@@ -13,8 +13,8 @@ export function createConnectivityService(apiUrl: string): ConnectivityService {
   return {
     onChange: (listener) =>
       // Each field is null until it is known, which must not flash the offline banner.
-      addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
+      addEventListener(({ isConnected, isInternetReachable, type }) =>
+        listener(isConnected !== false && isInternetReachable !== false, type),
       ),
   };
 }

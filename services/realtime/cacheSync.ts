@@ -1,6 +1,6 @@
-import { getJobQuery, storeJob } from '@/services/queries/jobQueries';
+import { getCurrentJobQuery, getJobQuery, storeJob } from '@/services/queries/jobQueries';
 import { storeMessage } from '@/services/queries/messageQueries';
-import { closeOffer, storeOffer } from '@/services/queries/offerQueries';
+import { closeOffer, getOfferListQuery, storeOffer } from '@/services/queries/offerQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 import { refreshTickets } from '@/services/queries/ticketQueries';
@@ -25,7 +25,12 @@ export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket)
       type: 'active',
       predicate: ({ queryKey: [prefix] }) => SOCKET_UPDATED_PREFIXES.includes(prefix),
     });
-    await queryClient.invalidateQueries();
+    await Promise.all([
+      queryClient.invalidateQueries(),
+      // Invalidation refetches only what is on screen, and these raise alerts without a screen too.
+      queryClient.prefetchQuery(getOfferListQuery(context)),
+      queryClient.prefetchQuery(getCurrentJobQuery(context)),
+    ]);
   });
 
   socket.on('offer:new', (offer) => storeOffer(queryClient, offer));

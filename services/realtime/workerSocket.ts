@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ClientEvents, ServerEvents } from '@/types/socketEvents';
 
 const REFUSED_CONNECTION_RETRY_MS = 3000;
+/** The backend pings every 25 s, and a connection attempt times out after 20 s. */
+const MAX_IDLE_MS = 30_000;
 
 export type WorkerSocket = Socket<ServerEvents, ClientEvents>;
 
@@ -21,7 +23,20 @@ interface SocketConnection {
   statusStore: StoreApi<SocketStatus>;
   /** Opens a new connection at once, without waiting for the backoff delay. */
   reconnect(): void;
+  /** Reconnects unless the socket is live. Resolves once the attempt has succeeded or failed. */
+  ensureConnection(): Promise<void>;
   close(): void;
+}
+
+function waitForAttempt(statusStore: StoreApi<SocketStatus>): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = statusStore.subscribe((status) => {
+      if (status !== 'connecting') {
+        unsubscribe();
+        resolve();
+      }
+    });
+  });
 }
 
 export function openWorkerSocket({
@@ -36,7 +51,27 @@ export function openWorkerSocket({
   });
   const statusStore = createStore<SocketStatus>(() => 'connecting');
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let lastActivityMs = Date.now();
+  let isClosed = false;
 
+  function recordActivity(): void {
+    lastActivityMs = Date.now();
+  }
+
+  function reconnect(): void {
+    // A background task can outlive its session.
+    if (isClosed) {
+      return;
+    }
+    clearTimeout(retryTimer);
+    recordActivity();
+    // connect() alone does nothing while Socket.IO waits for its next attempt.
+    socket.disconnect().connect();
+    statusStore.setState('connecting');
+  }
+
+  socket.io.on('open', recordActivity);
+  socket.io.on('ping', recordActivity);
   socket.on('connect', () => statusStore.setState('connected'));
   // Socket.IO reconnects with backoff after a lost connection, but not after the two cases below.
   socket.on('connect_error', (error) => {
@@ -58,16 +93,22 @@ export function openWorkerSocket({
   return {
     socket,
     statusStore,
-    reconnect() {
-      clearTimeout(retryTimer);
-      // connect() alone does nothing while Socket.IO waits for its next attempt.
-      socket.disconnect().connect();
-      statusStore.setState('connecting');
+    reconnect,
+    async ensureConnection() {
+      // Socket.IO's timeouts and retries use timers, which pause while the app is suspended.
+      if (statusStore.getState() === 'disconnected' || Date.now() - lastActivityMs > MAX_IDLE_MS) {
+        reconnect();
+      }
+      if (statusStore.getState() === 'connecting') {
+        await waitForAttempt(statusStore);
+      }
     },
     close() {
+      isClosed = true;
       clearTimeout(retryTimer);
       socket.removeAllListeners();
       socket.disconnect();
+      statusStore.setState('disconnected');
     },
   };
 }

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildJob, buildOffer, buildWorker, STREET } from '@/dev/fakes/server/records';
-import { launchOnlineSession } from '@/dev/testing/onlinePhone';
+import { getShownAlertIds, launchOnlineSession } from '@/dev/testing/onlinePhone';
 import { createTestPhone, launchTestApp, type TestPhone } from '@/dev/testing/testPhone';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -38,6 +38,25 @@ it('restores the session once a locked keychain becomes readable', async () => {
   await waitFor(() => expect(useSessionStore.getState().status).toBe('signed_in'));
 });
 
+it('keeps the background updates running while the keychain is locked', async () => {
+  const phone = await launchOnlineSession();
+  phone.services.tokenStore.setLocked(true);
+
+  await phone.launchHeadless();
+
+  expect(phone.services.backgroundTasks.isUpdatingLocation()).toBe(true);
+});
+
+it('restores the session once a locked database file becomes readable', async () => {
+  const phone = await createTestPhone();
+  jest.spyOn(phone.services, 'openDatabase').mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
+  await phone.launchHeadless();
+
+  phone.setAppState('active');
+
+  await waitFor(() => expect(useSessionStore.getState().status).toBe('signed_in'));
+});
+
 it("stores the active job's street for offline use", async () => {
   const phone = await launchTestApp({ jobs: [buildJob()] });
 
@@ -54,13 +73,33 @@ it("erases the job's street from SQLite when the job ends", async () => {
   await waitFor(async () => expect(await phone.dumpDatabase()).not.toContain(STREET));
 });
 
+it('erases the street of a job that ended while the app was not running', async () => {
+  const job = buildJob();
+  const phone = await launchOnlineSession({ jobs: [job] });
+  phone.getSessionManager().close();
+  phone.server.publishJob(job, { state: 'completed' });
+
+  await phone.launchHeadless();
+
+  await waitFor(async () => expect(await phone.dumpDatabase()).not.toContain(STREET));
+});
+
+it('erases the street at a launch that finds no token', async () => {
+  const phone = await launchOnlineSession({ jobs: [buildJob()] });
+  await phone.services.tokenStore.deleteToken();
+
+  await phone.launchHeadless();
+
+  expect(await phone.dumpDatabase()).not.toContain(STREET);
+});
+
 it('never stores an offer in SQLite', async () => {
   const offer = buildOffer();
   const phone = await launchOnlineSession({ offers: [offer] });
 
   await phone.services.backgroundTasks.runPeriodicTask();
 
-  expect(phone.server.getRequests('GET /api/offers')).toHaveLength(1);
+  expect(getShownAlertIds(phone)).toEqual([`offer:${offer.id}`]);
   expect(await phone.dumpDatabase()).not.toContain(offer.addressArea);
 });
 

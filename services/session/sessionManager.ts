@@ -88,6 +88,8 @@ export function createSessionManager(
   async function restoreStoredSession(): Promise<void> {
     const token = await tokenStore.getToken();
     if (token === null) {
+      // A kill during sign-out can delete the token and leave the cache.
+      await clearPersistedQueries(await getDatabase());
       setSignedOut({ hasExpired: false });
     } else {
       onStateChange({ status: 'signed_in', session: await openSession(token) });

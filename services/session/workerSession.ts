@@ -12,9 +12,11 @@ import { createApiClient, type NetworkObserver } from '@/services/api/apiClient'
 import type { AppServices, SqlDatabase } from '@/services/appServices';
 import { isAppInForeground } from '@/services/appState';
 import { startLocationReporter, type LocationReporter } from '@/services/location/locationReporter';
+import { startRoutePrefetch } from '@/services/location/routePrefetch';
 import { sendChatMessage, type PendingMessage } from '@/services/outbox/chatMessages';
 import { openOutbox, type Outbox } from '@/services/outbox/outbox';
 import { sendStatusChange, type StatusChange } from '@/services/outbox/statusChanges';
+import { startEarningsPrefetch } from '@/services/queries/earningsPrefetch';
 import { storeRefusedMessage } from '@/services/queries/messageQueries';
 import { scheduleOfferExpiry } from '@/services/queries/offerQueries';
 import { createQueryClient, type QueryContext } from '@/services/queries/queryClient';
@@ -55,6 +57,7 @@ export interface WorkerSession extends QueryContext {
   /** Connects, sends the position and what is waiting, and refetches what is on screen. */
   synchronize(): void;
   reconnectSocket(): void;
+  ensureSocketConnection(): Promise<void>;
   close(): void;
 }
 
@@ -105,11 +108,13 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
   );
   const stopOfferExpiry = scheduleOfferExpiry(queryClient);
   const stopReminders = startPaidTimeReminders(queryClient, services);
+  const stopRoutePrefetch = startRoutePrefetch({ api, queryClient }, services.location);
   const locationReporter = startLocationReporter({ services, api, queryClient, statusOutbox });
   registerForPushes(pushGateway, socket, token);
   // It runs while offline too, because it also sends a queued go-offline.
   backgroundTasks.startPeriodicTask().catch(crashReporter.reportError);
   syncCacheWithSocket({ api, queryClient }, socket);
+  const stopEarningsPrefetch = startEarningsPrefetch({ api, queryClient }, socket);
   socket.on('connect', flushOutboxes);
   statusOutbox.requestFlush();
 
@@ -124,10 +129,9 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     alertPresenter,
     socketStatusStore: connection.statusStore,
     reconnectSocket: connection.reconnect,
+    ensureSocketConnection: connection.ensureConnection,
     synchronize() {
-      if (connection.statusStore.getState() === 'disconnected') {
-        connection.reconnect();
-      }
+      void connection.ensureConnection();
       flushOutboxes();
       locationReporter.refreshTracking();
       void queryClient.invalidateQueries();
@@ -140,6 +144,8 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
       stopWatchingAlerts();
       stopOfferExpiry();
       stopReminders();
+      stopRoutePrefetch();
+      stopEarningsPrefetch();
       connection.close();
       stopPersisting();
     },
