@@ -1,17 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
+import { enterSignInCode, requestSignInCode } from './support/screenSteps';
 import { createEmail } from './support/workerFactory';
-
-async function requestCode(page: Page, email: string) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
-}
-
-function enterCode(page: Page, code: string) {
-  return page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
-}
 
 test('acceptance check 1: a new worker starts offline with no earnings and no offers', async ({
   backend,
@@ -20,8 +9,8 @@ test('acceptance check 1: a new worker starts offline with no earnings and no of
   const email = createEmail();
   const { page } = await openApp();
 
-  await requestCode(page, email);
-  await enterCode(page, await backend.readSignInCode(email));
+  await requestSignInCode(page, email);
+  await enterSignInCode(page, await backend.readSignInCode(email));
   await page.getByRole('textbox', { name: 'Name' }).fill('Sam');
   await page.getByRole('checkbox', { name: 'Electrical' }).click();
   await page.getByRole('button', { name: 'Save and continue' }).click();
@@ -39,8 +28,8 @@ test('signs in to the same account whatever the letter case and spaces', async (
   const { email } = await factory.createWorker({ name: 'Sam', isOnline: false });
   const { page } = await openApp();
 
-  await requestCode(page, `${email.toUpperCase()} `);
-  await enterCode(page, await backend.readSignInCode(email));
+  await requestSignInCode(page, `${email.toUpperCase()} `);
+  await enterSignInCode(page, await backend.readSignInCode(email));
 
   await expect(page.getByRole('heading', { name: 'Hi, Sam' })).toBeVisible();
 });

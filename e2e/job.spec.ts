@@ -2,35 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { SITE, SITE_STREET } from './support/positions';
-
-const SUBMIT_LABEL_BY_FIELD = { 'Start code': 'Start job', 'End code': 'Complete job' };
-
-type CodeFieldName = keyof typeof SUBMIT_LABEL_BY_FIELD;
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import {
+  getScreenText,
+  submitPasscode,
+  tapButton,
+  type PasscodeFieldName,
+} from './support/screenSteps';
 
 function openJobTab(page: Page) {
   return page.getByRole('tab', { name: 'Job' }).click();
 }
 
-/** Screens that are covered stay in the document, under `aria-hidden`. */
-function getScreenText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)'));
-}
-
-async function submitCode(page: Page, fieldName: CodeFieldName, code: string) {
-  await page.getByRole('textbox', { name: fieldName }).fill(code);
-  await tapButton(page, SUBMIT_LABEL_BY_FIELD[fieldName]);
-}
-
-async function lockJob(page: Page, fieldName: CodeFieldName, wrongCode: string) {
+async function lockJob(page: Page, fieldName: PasscodeFieldName, wrongCode: string) {
   for (const attemptCount of [5, 4, 3, 2, 1]) {
     await expect(
       getScreenText(page, new RegExp(`^${attemptCount} attempts? remaining$`)),
     ).toBeVisible();
-    await submitCode(page, fieldName, wrongCode);
+    await submitPasscode(page, fieldName, wrongCode);
   }
   await expect(getScreenText(page, 'Job locked')).toBeVisible();
 }
@@ -69,11 +57,11 @@ test('acceptance check 7: a 70 min job is invoiced as 75 min, $30.00 plus $3.00 
   await setPosition(SITE);
   await tapButton(page, 'Arrived');
   await tapButton(page, 'Enter start code');
-  await submitCode(page, 'Start code', job.startOtp);
+  await submitPasscode(page, 'Start code', job.startOtp);
   await tapButton(page, 'Enter end code');
   await backend.backdateRow('jobs.started_at', job.id, '70 min');
 
-  await submitCode(page, 'End code', job.endOtp);
+  await submitPasscode(page, 'End code', job.endOtp);
 
   await expect(getScreenText(page, '75 min at $20.00/h')).toBeVisible();
   await expect(getScreenText(page, /^Subtotal\s*\$30\.00$/)).toBeVisible();
@@ -161,7 +149,7 @@ test('a locked job is completed after the back office unlocks it', async ({
     reason: 'The customer read the wrong code',
   });
   await expect(getScreenText(page, 'The customer read the wrong code')).toBeVisible();
-  await submitCode(page, 'End code', job.endOtp);
+  await submitPasscode(page, 'End code', job.endOtp);
 
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeVisible();
 });

@@ -15,6 +15,7 @@ export interface AppOptions {
   locationPermission?: LocationAccess['permission'];
   notificationPermission?: NotificationPermission;
   viewport?: ViewportSize;
+  hasDevPanel?: boolean;
 }
 
 /** Returns the localStorage entries from which the browser's fakes restore their state. */
@@ -55,7 +56,8 @@ export function createAppLauncher(browser: Browser, apiUrl: string) {
     context.on('weberror', (webError) => pageErrors.push(webError.error()));
 
     const app = await createAppControls(await context.newPage(), backendProxy);
-    const query = new URLSearchParams({ apiUrl: backendProxy.url, devPanel: 'off' });
+    const devPanel = options.hasDevPanel ? 'on' : 'off';
+    const query = new URLSearchParams({ apiUrl: backendProxy.url, devPanel });
     await app.page.goto(`${origin}/?${query}`);
     await waitForFakes(app.page);
     return app;

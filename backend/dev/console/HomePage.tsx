@@ -18,8 +18,8 @@ const NewJobForm: FC<{ worker: JSONParsed<Worker>; categories: Category[] }> = (
   worker,
   categories,
 }) => {
-  if (worker.lastSeenAt === null) {
-    return <span class="hint">Go online in the app, then reload.</span>;
+  if (!worker.isProfileComplete) {
+    return <span class="hint">Complete the profile in the app, then reload.</span>;
   }
   const skills = categories.filter(({ id }) => worker.skills.includes(id));
   return (

@@ -6,6 +6,7 @@ export const pageLayout = jsxRenderer(({ children }) => (
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />
       <title>Fieldhop dev console</title>
+      <link rel="icon" href="data:," />
       <link rel="stylesheet" href="/console.css" />
     </head>
     <body>
