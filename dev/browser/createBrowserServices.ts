@@ -2,7 +2,6 @@ import { createElement, type ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppServices } from '@/services/appServices';
-import { openDatabase } from '@/services/native/database';
 import { createPhotoPicker } from '@/services/native/photoPicker';
 
 import { getDevApiUrl } from '../devApiUrl';
@@ -13,9 +12,11 @@ import { createFakeLocation } from '../fakes/fakeLocation';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createFakePushGateway } from '../fakes/fakePushGateway';
 import { createFakeSystemSettings } from '../fakes/fakeSystemSettings';
+import { createFakeTemporaryFiles } from '../fakes/fakeTemporaryFiles';
 import { FakeTimePicker } from '../fakes/FakeTimePicker';
 import { FakeSiteMap } from '../fakes/map/FakeSiteMap';
 import { browserConnectivity } from './browserConnectivity';
+import { openBrowserDatabase } from './browserDatabase';
 import type { BrowserFakes } from './browserFakes';
 import { createBrowserFileSharing } from './browserFileSharing';
 import { browserTokenStore } from './browserTokenStore';
@@ -64,11 +65,12 @@ export function createBrowserServices(): { services: AppServices; DevPanel: Comp
       apiUrl,
       tokenStore: browserTokenStore,
       connectivity: browserConnectivity,
-      openDatabase,
+      openDatabase: openBrowserDatabase,
       SiteMap: FakeSiteMap,
       TimePicker: FakeTimePicker,
       photoPicker: createPhotoPicker(async (uri) => (await fetch(uri)).blob()),
       fileSharing: createBrowserFileSharing(fakes.fileSharing),
+      temporaryFiles: createFakeTemporaryFiles(),
     },
     DevPanel: () => (isPanelEnabled ? createElement(DevPanel, { apiUrl, fakes }) : null),
   };

@@ -49,6 +49,7 @@ export function inspectPortraitJpeg(page: Page, jpeg: Buffer) {
 }
 
 export async function addLibraryPhoto(page: Page, buffer: Buffer) {
+  await page.getByRole('button', { name: 'Add photo', exact: true }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Add photo from library' }).click();
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
