@@ -130,6 +130,13 @@ export interface FileSharing {
   shareCsv(document: { fileName: string; content: string }): Promise<void>;
 }
 
+export interface TemporaryFiles {
+  /** Deletes the compressed photos at `uris`, and the picker's full-size copies. */
+  deletePhotos(uris: string[]): Promise<void>;
+  /** Deletes every picked photo and every shared PDF and CSV. */
+  deleteAllFiles(): Promise<void>;
+}
+
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
   /** Opens the device-wide location switch, or the closest page that the platform allows. */
@@ -156,6 +163,7 @@ export interface AppServices {
   TimePicker: ComponentType<TimePickerProps>;
   photoPicker: PhotoPicker;
   fileSharing: FileSharing;
+  temporaryFiles: TemporaryFiles;
   systemSettings: SystemSettings;
   crashReporter: CrashReporter;
 }

@@ -15,6 +15,7 @@ import { createNotificationService } from './notifications';
 import { createPhotoPicker } from './photoPicker';
 import { createPushGateway } from './pushGateway';
 import { systemSettings } from './systemSettings';
+import { temporaryFiles } from './temporaryFiles';
 import { tokenStore } from './tokenStore';
 
 export function createNativeServices(apiUrl: string): AppServices {
@@ -39,6 +40,7 @@ export function createNativeServices(apiUrl: string): AppServices {
     // Expo's fetch rejects `{ uri, name, type }` form parts and accepts a File.
     photoPicker: createPhotoPicker(async (uri) => new File(uri)),
     fileSharing,
+    temporaryFiles,
     systemSettings,
     crashReporter,
   };
