@@ -3,6 +3,7 @@ import {
   CodeGenerator,
   withAppDelegate,
   withInfoPlist,
+  withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -132,4 +133,12 @@ const withDatabaseBackupExclusion: ConfigPlugin = (baseConfig) =>
     return delegateConfig;
   });
 
-export default withDatabaseBackupExclusion(withBackgroundModes(config));
+// With a source map, Hermes leaves debug data out of the bytecode. Gradle writes one by default.
+const withReleaseSourceMap: ConfigPlugin = (baseConfig) =>
+  withXcodeProject(baseConfig, (projectConfig) => {
+    const sourceMapPath = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    projectConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return projectConfig;
+  });
+
+export default withReleaseSourceMap(withDatabaseBackupExclusion(withBackgroundModes(config)));
