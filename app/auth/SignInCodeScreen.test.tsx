@@ -35,7 +35,7 @@ it('submits a pasted code without its spaces and with its leading zero', async (
 it.each([
   { status: 422, code: 'code_incorrect', attemptsRemaining: 4, message: /code isn’t right/ },
   { status: 422, code: 'code_incorrect', attemptsRemaining: 0, message: /Ask for a new one/ },
-  { status: 429, code: 'rate_limited', message: /Too many tries/ },
+  { status: 429, code: 'rate_limited', retryAfterSeconds: 86_000, message: /in 24 hours/ },
   { status: 403, code: 'account_suspended', message: /account is suspended/ },
 ] as const)('shows $message for $code', async ({ message, ...refusal }) => {
   const { server } = await openCodeScreen();
@@ -83,4 +83,14 @@ it('resends the code after the cooldown', async () => {
 
   await screen.findByText('New code sent');
   expect(server.getRequests('POST /api/auth/codes')).toHaveLength(2);
+});
+
+it('names a mail outage when resending fails', async () => {
+  const { server } = await openCodeScreen();
+  server.overrideRoute('POST /api/auth/codes', { status: 503, code: 'service_unavailable' });
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+
+  await pressControl('button', 'Resend code');
+
+  expect(await screen.findByText(/can’t email your code/)).toBeOnTheScreen();
 });

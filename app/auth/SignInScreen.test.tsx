@@ -31,7 +31,7 @@ it('requests no code for a malformed email', async () => {
 it.each([
   { status: 400, code: 'validation_failed', message: /Enter an email like/ },
   { status: 429, code: 'rate_limited', retryAfterSeconds: 600, message: /Try again in 10 minutes/ },
-  { status: 503, code: 'service_unavailable', message: /having trouble right now/ },
+  { status: 503, code: 'service_unavailable', message: /can’t email your code/ },
 ] as const)('explains a code request refused with $code', async ({ message, ...refusal }) => {
   const { server } = await openSignIn();
   server.overrideRoute(CODE_ROUTE, refusal);

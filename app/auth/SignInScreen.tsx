@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { useRequestSignInCode } from '@/hooks/auth/useRequestSignInCode';
 import { hasErrorCode } from '@/services/api/apiError';
-import { getErrorMessage } from '@/services/api/errorMessages';
+import { getCodeRequestErrorMessage } from '@/services/api/errorMessages';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { AuthScreenProps } from '@/types/navigation';
 import { INVALID_EMAIL_MESSAGE, signInSchema, type SignInFormValues } from '@/utils/signInForm';
@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     } catch (error) {
       const message = hasErrorCode(error, 'validation_failed')
         ? INVALID_EMAIL_MESSAGE
-        : getErrorMessage(error, 'send a code');
+        : getCodeRequestErrorMessage(error);
       setError('email', { message });
     }
   });

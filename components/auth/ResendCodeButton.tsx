@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useRequestSignInCode } from '@/hooks/auth/useRequestSignInCode';
 import { useNow } from '@/hooks/useNow';
-import { showErrorToast, showToast } from '@/stores/toastStore';
+import { getCodeRequestErrorMessage } from '@/services/api/errorMessages';
+import { showToast } from '@/stores/toastStore';
 
 const COOLDOWN_SECONDS = 30;
 
@@ -27,7 +28,13 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
         showToast({ tone: 'success', icon: 'mail', title: 'New code sent' });
         onResent();
       },
-      onError: (error) => showErrorToast(error, 'send a code'),
+      onError: (error) =>
+        showToast({
+          tone: 'danger',
+          icon: 'alert-circle',
+          title: 'Couldn’t send a new code',
+          message: getCodeRequestErrorMessage(error),
+        }),
     });
   }
 

@@ -1,6 +1,8 @@
+import { minutesInHour, secondsInMinute } from 'date-fns/constants';
+
 import { formatCount } from '@/utils/text';
 
-import { ApiError, isConnectionError, type ApiErrorCode } from './apiError';
+import { ApiError, hasErrorCode, isConnectionError, type ApiErrorCode } from './apiError';
 
 const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 const OUTAGE_MESSAGE = 'Fieldhop is having trouble right now. Try again in a moment.';
@@ -35,6 +37,13 @@ const MESSAGE_BY_CODE: Record<ApiErrorCode, string> = {
   ticket_closed: 'This ticket is closed. Open a new one if you still need help.',
 };
 
+function formatRetryDelay(delaySeconds: number): string {
+  const minuteCount = Math.ceil(delaySeconds / secondsInMinute);
+  return minuteCount > minutesInHour
+    ? formatCount(Math.ceil(minuteCount / minutesInHour), 'hour')
+    : formatCount(minuteCount, 'minute');
+}
+
 /**
  * Returns the worker's words for any failure.
  * `action` completes "Connection needed to …", for an action that is never queued.
@@ -51,9 +60,15 @@ export function getErrorMessage(error: unknown, action?: string): string {
     return 'That code no longer works. Ask for a new one.';
   }
   if (problem?.retryAfterSeconds !== undefined) {
-    const minuteCount = Math.ceil(problem.retryAfterSeconds / 60);
-    return `Too many tries. Try again in ${formatCount(minuteCount, 'minute')}.`;
+    return `Too many tries. Try again in ${formatRetryDelay(problem.retryAfterSeconds)}.`;
   }
   // A newer backend can send a code that this build does not know.
   return MESSAGE_BY_CODE[code] ?? UNKNOWN_ERROR_MESSAGE;
+}
+
+/** Returns the worker's words for a failed request for a sign-in code. */
+export function getCodeRequestErrorMessage(error: unknown): string {
+  return hasErrorCode(error, 'service_unavailable')
+    ? 'We can’t email your code right now. The problem is on our side, so try again in a few minutes.'
+    : getErrorMessage(error, 'send a code');
 }
