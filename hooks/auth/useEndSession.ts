@@ -11,7 +11,7 @@ type EndSessionMutation = UseMutationResult<void, Error, void>;
 
 function useEndSession(revokeSession: (api: ApiClient) => Promise<void>): EndSessionMutation {
   const { sessionManager } = useAppRuntime();
-  const { api, socket } = useSession();
+  const { api, socket, reconnectSocket } = useSession();
 
   return useMutation({
     async mutationFn() {
@@ -20,10 +20,7 @@ function useEndSession(revokeSession: (api: ApiClient) => Promise<void>): EndSes
       try {
         await revokeSession(api);
       } catch (error) {
-        // Closing a session, as a 401 does, removes the listeners. That socket must stay closed.
-        if (socket.hasListeners('connect')) {
-          socket.connect();
-        }
+        reconnectSocket();
         throw error;
       }
       await sessionManager.endSession();
