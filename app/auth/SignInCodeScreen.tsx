@@ -24,8 +24,11 @@ export function SignInCodeScreen({
   const [code, setCode] = useState('');
   const signIn = useSignIn(email);
 
-  function submitCode(completeCode: string): void {
-    signIn.mutate(completeCode, {
+  function submitCodeIfComplete(enteredCode: string): void {
+    if (enteredCode.length < CODE_LENGTH || signIn.isPending) {
+      return;
+    }
+    signIn.mutate(enteredCode, {
       onError(error) {
         // After any other failure the code may still be valid, so it stays for a retry.
         if (hasErrorCode(error, 'code_incorrect')) {
@@ -42,9 +45,7 @@ export function SignInCodeScreen({
     }
     setCode(nextCode);
     signIn.reset();
-    if (nextCode.length === CODE_LENGTH) {
-      submitCode(nextCode);
-    }
+    submitCodeIfComplete(nextCode);
   }
 
   return (
@@ -56,7 +57,7 @@ export function SignInCodeScreen({
           label="Sign in"
           disabled={code.length < CODE_LENGTH}
           isLoading={signIn.isPending}
-          onPress={() => submitCode(code)}
+          onPress={() => submitCodeIfComplete(code)}
         />
       }
     >
@@ -74,6 +75,7 @@ export function SignInCodeScreen({
         autoFocus
         value={code}
         onChangeText={changeCode}
+        onSubmitEditing={() => submitCodeIfComplete(code)}
         error={signIn.error && getErrorMessage(signIn.error, 'sign in')}
       />
       <View style={styles.actions}>

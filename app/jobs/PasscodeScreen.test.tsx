@@ -4,6 +4,7 @@ import { changeJob } from '@/dev/fakes/server/jobRoutes';
 import { buildInvoice, buildJob, getTimestamp, SITE } from '@/dev/fakes/server/records';
 import { buildRunningJob } from '@/dev/testing/jobFixtures';
 import { openJob, openMap } from '@/dev/testing/jobScreens';
+import { dropNextReply } from '@/dev/testing/replyInterception';
 import { pressControl } from '@/dev/testing/testPhone';
 
 const WRONG_CODE_REFUSAL = { status: 422, code: 'otp_incorrect', attemptsRemaining: 4 } as const;
@@ -74,6 +75,27 @@ it('disables the button for an incomplete code', async () => {
   fireEvent.changeText(getCodeField(), '482');
 
   expect(await screen.findByRole('button', { name: 'Start job' })).toBeDisabled();
+});
+
+it('submits only a complete code with the return key', async () => {
+  const { phone, otpRoute } = await openCodeEntry('start');
+
+  for (const code of ['482', '4827']) {
+    fireEvent.changeText(getCodeField(), code);
+    fireEvent(getCodeField(), 'submitEditing');
+  }
+  await findInProgressStep();
+
+  expect(phone.server.getRequests(otpRoute)).toEqual([{ otpType: 'start', code: '4827' }]);
+});
+
+it('opens the invoice when the reply to a correct end code is lost', async () => {
+  const { otpRoute } = await openCodeEntry('end');
+  dropNextReply(otpRoute);
+
+  await submitCode();
+
+  expect(await screen.findByText('INV-2027-000142')).toBeVisible();
 });
 
 it('shows the attempts remaining after a wrong code', async () => {

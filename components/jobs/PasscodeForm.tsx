@@ -44,6 +44,7 @@ export function PasscodeForm({ job, otpType, header }: PasscodeFormProps): React
   const verification = useVerifyPasscode(job.id, otpType);
   const [code, setCode] = useState('');
   const { fieldLabel, effect, submitLabel } = TEXT_BY_OTP_TYPE[otpType];
+  const isCodeComplete = code.length === PASSCODE_LENGTH;
 
   function changeCode(nextCode: string): void {
     // `editable={false}` would also close the keyboard.
@@ -57,6 +58,12 @@ export function PasscodeForm({ job, otpType, header }: PasscodeFormProps): React
   function clearWrongCode(error: Error): void {
     if (hasErrorCode(error, 'otp_incorrect')) {
       setCode('');
+    }
+  }
+
+  async function submitCode(): Promise<void> {
+    if (isCodeComplete && !verification.isPending) {
+      await verification.mutateAsync(code).catch(clearWrongCode);
     }
   }
 
@@ -75,9 +82,9 @@ export function PasscodeForm({ job, otpType, header }: PasscodeFormProps): React
       footer={
         <Button
           label={submitLabel}
-          disabled={code.length < PASSCODE_LENGTH}
+          disabled={!isCodeComplete}
           isLoading={verification.isPending}
-          onPress={() => verification.mutateAsync(code).catch(clearWrongCode)}
+          onPress={submitCode}
         />
       }
     >
@@ -96,6 +103,7 @@ export function PasscodeForm({ job, otpType, header }: PasscodeFormProps): React
         length={PASSCODE_LENGTH}
         value={code}
         onChangeText={changeCode}
+        onSubmitEditing={() => void submitCode()}
         error={verification.error && getErrorMessage(verification.error, 'verify code')}
         autoFocus
       />

@@ -77,6 +77,7 @@ export function CodeField({
           keyboardType="number-pad"
           keyboardAppearance="dark"
           autoComplete="one-time-code"
+          submitBehavior="submit"
           style={styles.input}
         />
       </View>
