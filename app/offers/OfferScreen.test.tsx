@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildJob, getTimestamp } from '@/dev/fakes/server/records';
 import { launchOnlineApp, publishOffer } from '@/dev/testing/onlinePhone';
@@ -42,6 +43,18 @@ it('says that a start more than 60 minutes away keeps the worker busy', async ()
   await openOffer({ scheduledAt: getTimestamp(62 * 60_000) });
 
   expect(screen.getByText(/Accepting keeps you busy until then/)).toBeVisible();
+});
+
+it.each([
+  [320, /seconds left$/],
+  [390, /^Map of/],
+])('at a width of %d dp, shows %s first', async (width, expectedName) => {
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+
+  await openOffer();
+
+  const [firstElement] = screen.getAllByLabelText(/^Map of|seconds left$/);
+  expect(firstElement).toHaveAccessibleName(expectedName);
 });
 
 it('sends one request for a double tap on Accept and opens the job', async () => {

@@ -10,6 +10,7 @@ import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useOffer } from '@/hooks/offers/useOffers';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDayAndTime } from '@/utils/dateFormats';
 import { formatOfferDistance, hasDelayedStart } from '@/utils/offers';
@@ -17,6 +18,8 @@ import { formatOfferDistance, hasDelayedStart } from '@/utils/offers';
 export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>): ReactElement {
   const offerQuery = useOffer(route.params.offerId);
   const offer = offerQuery.data;
+  // In a small window, the map would push the pay and the countdown out of view.
+  const isMapFirst = !useIsNarrowWindow();
 
   return (
     <Screen
@@ -39,8 +42,9 @@ export function OfferScreen({ navigation, route }: ScreenProps<'Offer'>): ReactE
               message="Accepting keeps you busy until then, so you won’t get other offers."
             />
           )}
-          <OfferAreaMap offer={offer} />
+          {isMapFirst && <OfferAreaMap offer={offer} />}
           <OfferTerms offer={offer} />
+          {!isMapFirst && <OfferAreaMap offer={offer} />}
           <JobBrief instructions={offer.instructions} requirements={offer.requirements} />
         </>
       ) : (
