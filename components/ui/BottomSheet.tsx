@@ -62,11 +62,11 @@ export function BottomSheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.section}
+            contentContainerStyle={[styles.section, Boolean(footer) && styles.contentAboveFooter]}
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.section}>{footer}</View> : null}
+          {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -94,4 +94,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
 });
