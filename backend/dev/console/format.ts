@@ -1,7 +1,13 @@
+import { getDecimalCount } from '../../src/core/currency.js';
+
 export function formatMoney(minorUnits: number, currency: string): string {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  const { maximumFractionDigits = 0 } = format.resolvedOptions();
-  return format.format(minorUnits / 10 ** maximumFractionDigits);
+  const decimalCount = getDecimalCount(currency);
+  return (minorUnits / 10 ** decimalCount).toLocaleString('en', {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
+  });
 }
 
 export function formatTime(timestamp: string): string {
