@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { DEVICE_LOCALE } from './locale';
 
@@ -20,15 +21,20 @@ const DAY_NAME_BY_OFFSET: Record<number, string> = { [-1]: 'Yesterday', 0: 'Toda
 
 const formatterByKey = new Map<string, Intl.DateTimeFormat>();
 
-/** Formats in the device's locale and time zone. */
+/** Formats in the device's locale and time zone. The calendar is Gregorian, as the periods are. */
 export function formatDate(instant: Instant, formatName: keyof typeof FORMAT_OPTIONS): string {
   const date = new Date(instant);
   // A formatter keeps the time zone that it was built in, so a changed offset needs a new one.
   const key = `${formatName} ${date.getTimezoneOffset()}`;
   const formatter =
-    formatterByKey.get(key) ?? new Intl.DateTimeFormat(DEVICE_LOCALE, FORMAT_OPTIONS[formatName]);
+    formatterByKey.get(key) ??
+    new Intl.DateTimeFormat(DEVICE_LOCALE, { ...FORMAT_OPTIONS[formatName], calendar: 'gregory' });
   formatterByKey.set(key, formatter);
   return formatter.format(date);
+}
+
+export function formatIsoDate(date: Date): string {
+  return lightFormat(date, 'yyyy-MM-dd');
 }
 
 export function formatTime(instant: Instant): string {

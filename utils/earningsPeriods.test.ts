@@ -1,5 +1,5 @@
+import { formatIsoDate } from './dateFormats';
 import {
-  formatIsoDate,
   formatPeriodTitle,
   getPeriod,
   isPastPeriod,

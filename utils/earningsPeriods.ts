@@ -2,12 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addWeeks } from 'date-fns/addWeeks';
 import { isSameDay } from 'date-fns/isSameDay';
-import { lightFormat } from 'date-fns/lightFormat';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { formatDate, formatTime } from './dateFormats';
+import { formatDate, formatIsoDate, formatTime } from './dateFormats';
 import { getDeviceTimeZone } from './locale';
 
 // These functions count calendar days, so a day of 23 or 25 hours is still one day.
@@ -60,12 +59,8 @@ export function isPastPeriod(period: Period, today: Date): boolean {
   return period.lastDay < startOfDay(today);
 }
 
-export function formatIsoDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
-
-export function getPeriodQuery(unit: PeriodUnit, date: Date): PeriodQuery {
-  return { period: unit, date: formatIsoDate(date), timeZone: getDeviceTimeZone() };
+export function getPeriodQuery({ unit, firstDay }: Period): PeriodQuery {
+  return { period: unit, date: formatIsoDate(firstDay), timeZone: getDeviceTimeZone() };
 }
 
 /** "Today" or "Last week". Older periods have no name. */

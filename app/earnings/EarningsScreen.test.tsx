@@ -6,7 +6,7 @@ import type { ServerState } from '@/dev/fakes/server/serverState';
 import { mockListLayout } from '@/dev/testing/listLayout';
 import { buildEarningsJob, buildInvoicedJob } from '@/dev/testing/moneyFixtures';
 import { launchTestApp, pressControl } from '@/dev/testing/testPhone';
-import { formatIsoDate } from '@/utils/earningsPeriods';
+import { formatIsoDate } from '@/utils/dateFormats';
 
 beforeEach(mockListLayout);
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { openAvailability, pickTime } from '@/dev/testing/accountScreens';
 import { pressControl } from '@/dev/testing/testPhone';
-import { formatIsoDate } from '@/utils/workingHours';
+import { formatIsoDate } from '@/utils/dateFormats';
 
 const MORNING = [{ startMin: 480, endMin: 720 }];
 

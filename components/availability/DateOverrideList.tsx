@@ -6,7 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useToday } from '@/hooks/useToday';
 import type { Availability } from '@/types/models';
-import { formatIsoDate, type DateOverride } from '@/utils/workingHours';
+import { formatIsoDate } from '@/utils/dateFormats';
+import type { DateOverride } from '@/utils/workingHours';
 import { formatOverrideDate, formatRanges } from '@/utils/workingHoursFormats';
 
 import { DateOverrideSheet } from './DateOverrideSheet';

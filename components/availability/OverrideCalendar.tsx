@@ -4,7 +4,7 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { Icon } from '@/components/ui/Icon';
 import { colors, fontFamilies, sizes, textColors, tones } from '@/constants/theme';
-import { formatIsoDate } from '@/utils/workingHours';
+import { formatIsoDate } from '@/utils/dateFormats';
 
 const MONDAY = 1;
 

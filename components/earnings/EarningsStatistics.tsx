@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Earnings } from '@/types/models';
 import { formatMoney } from '@/utils/money';
+import { formatRating } from '@/utils/ratings';
 
 import { PAYOUT_APPEARANCE } from './payoutAppearance';
 import { StatisticTile } from './StatisticTile';
@@ -24,7 +25,7 @@ export function EarningsStatistics({ earnings }: { earnings: Earnings }): ReactE
         <StatisticTile
           icon="star"
           label="Average rating"
-          value={ratingAvg?.toFixed(1) ?? 'None yet'}
+          value={ratingAvg === null ? 'None yet' : formatRating(ratingAvg)}
         />
       </View>
       <View style={styles.row}>

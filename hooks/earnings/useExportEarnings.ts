@@ -3,8 +3,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSession } from '@/hooks/useSession';
 import { unwrapResult } from '@/services/api/apiClient';
+import { formatIsoDate } from '@/utils/dateFormats';
 import { ensureByteOrderMark } from '@/utils/earningsExport';
-import { formatIsoDate, type DayRange } from '@/utils/earningsPeriods';
+import type { DayRange } from '@/utils/earningsPeriods';
 import { getDeviceTimeZone } from '@/utils/locale';
 
 /** Downloads the CSV for a range of days and opens the share sheet. */

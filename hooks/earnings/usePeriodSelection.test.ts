@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { formatIsoDate } from '@/utils/earningsPeriods';
+import { formatIsoDate } from '@/utils/dateFormats';
 
 import { usePeriodSelection } from './usePeriodSelection';
 

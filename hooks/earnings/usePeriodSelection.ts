@@ -1,6 +1,8 @@
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
 import { useToday } from '@/hooks/useToday';
+import { formatIsoDate } from '@/utils/dateFormats';
 import {
   getPeriod,
   isPastPeriod,
@@ -22,20 +24,21 @@ export function usePeriodSelection(): PeriodSelection {
   const today = useToday();
   const [unit, setUnit] = useState<PeriodUnit>('week');
   // Null selects the current period, which advances at midnight.
-  const [pastPeriod, setPastPeriod] = useState<Period | null>(null);
-  const period = pastPeriod ?? getPeriod(unit, today);
+  // An ISO date, unlike a Date, names the same day after the device changes its time zone.
+  const [pastDate, setPastDate] = useState<string | null>(null);
+  const period = getPeriod(unit, pastDate === null ? today : parseISO(pastDate));
 
   return {
     period,
     today,
-    hasNextPeriod: pastPeriod !== null,
+    hasNextPeriod: pastDate !== null,
     selectUnit(nextUnit) {
       setUnit(nextUnit);
-      setPastPeriod(null);
+      setPastDate(null);
     },
     shiftSelection(periodCount) {
       const nextPeriod = shiftPeriod(period, periodCount);
-      setPastPeriod(isPastPeriod(nextPeriod, today) ? nextPeriod : null);
+      setPastDate(isPastPeriod(nextPeriod, today) ? formatIsoDate(nextPeriod.firstDay) : null);
     },
   };
 }
