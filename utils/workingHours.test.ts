@@ -93,3 +93,10 @@ it('suggests a valid range after any end time', () => {
     { seed: 1, examples: [[1379], [1380], [1439]] },
   );
 });
+
+it('suggests no range twice after a range that ends at midnight', () => {
+  const eveningRange = { startMin: 1080, endMin: 1439 };
+  const firstSuggestion = suggestNextRange([eveningRange]);
+
+  expect(suggestNextRange([eveningRange, firstSuggestion])).not.toEqual(firstSuggestion);
+});

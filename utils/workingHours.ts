@@ -1,7 +1,8 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { lightFormat } from 'date-fns/lightFormat';
 
 import type { Availability, TimeRange } from '@/types/models';
+
+import { formatIsoDate } from './dateFormats';
 
 export type WeeklyHours = Availability['weekdays'];
 export type DateOverride = Availability['dates'][number];
@@ -13,10 +14,6 @@ export const MAX_RANGES_PER_DAY = 4;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 const DEFAULT_RANGE: TimeRange = { startMin: 9 * minutesInHour, endMin: 17 * minutesInHour };
-
-export function formatIsoDate(date: Date): string {
-  return lightFormat(date, 'yyyy-MM-dd');
-}
 
 export function isValidRange({ startMin, endMin }: TimeRange): boolean {
   return startMin < endMin;
@@ -41,11 +38,11 @@ export function setRangeBound(
 
 /** Returns office hours for an empty day, and otherwise the first full hour after the last range. */
 export function suggestNextRange(ranges: TimeRange[]): TimeRange {
-  if (ranges.length === 0) {
+  const lastRange = ranges.at(-1);
+  if (lastRange === undefined) {
     return DEFAULT_RANGE;
   }
-  const latestEndMin = Math.max(...ranges.map(getExclusiveEndMin));
-  const startHour = Math.floor(latestEndMin / minutesInHour) + 1;
+  const startHour = Math.floor(getExclusiveEndMin(lastRange) / minutesInHour) + 1;
   const startMin = (startHour * minutesInHour) % minutesInDay;
   return { startMin, endMin: Math.min(startMin + minutesInHour, END_OF_DAY_MIN) };
 }
