@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colors, tones, typography } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { TimeRange } from '@/types/models';
 import { getDurationMinutes, isValidRange } from '@/utils/workingHours';
 import { formatHourOfDay } from '@/utils/workingHoursFormats';
 
 const GRID_LINE_HOURS = [6, 12, 18];
 const AXIS_HOURS = [0, ...GRID_LINE_HOURS, 24];
+const NARROW_AXIS_HOURS = [0, 12, 24];
 const AXIS_LABEL_WIDTH = 48;
 const BAR_RADIUS = 5;
 
@@ -18,9 +20,11 @@ function toPercentOfDay(minutes: number): `${number}%` {
 }
 
 export function TimelineAxis(): ReactElement {
+  const axisHours = useIsNarrowWindow() ? NARROW_AXIS_HOURS : AXIS_HOURS;
+
   return (
     <View aria-hidden style={styles.axis}>
-      {AXIS_HOURS.map((hour) => (
+      {axisHours.map((hour) => (
         <AppText
           key={hour}
           variant="caption"

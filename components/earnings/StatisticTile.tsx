@@ -30,7 +30,7 @@ export function StatisticTile({
       {!isNarrow && <IconTile icon={icon} tone={tone} size="small" />}
       <View accessible={onPress === undefined} style={styles.text}>
         <AppText
-          variant="heading"
+          variant={isNarrow ? 'bodyStrong' : 'heading'}
           color={isNarrow ? tone : 'default'}
           numberOfLines={1}
           adjustsFontSizeToFit

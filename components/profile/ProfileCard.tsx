@@ -7,7 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Worker } from '@/types/models';
+import { formatRating } from '@/utils/ratings';
 import { formatCount } from '@/utils/text';
 
 interface ProfileCardProps {
@@ -17,10 +19,11 @@ interface ProfileCardProps {
 
 export function ProfileCard({ worker, onEditName }: ProfileCardProps): ReactElement {
   const { name, email, ratingAvg, ratingCount } = worker;
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Card style={styles.card}>
-      <Avatar name={name} isLarge />
+      {!isNarrow && <Avatar name={name} isLarge />}
       <View style={styles.details}>
         <AppText variant="heading" numberOfLines={3}>
           {name}
@@ -35,7 +38,7 @@ export function ProfileCard({ worker, onEditName }: ProfileCardProps): ReactElem
         ) : (
           <View accessible style={styles.rating}>
             <Icon name="star" size={14} color="warning" />
-            <AppText variant="label">{ratingAvg.toFixed(1)}</AppText>
+            <AppText variant="label">{formatRating(ratingAvg)}</AppText>
             <AppText variant="secondary" color="secondary">
               {`· ${formatCount(ratingCount, 'rating')}`}
             </AppText>
