@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
-    // A test file opens up to about 45 connections, and PostgreSQL allows 100 by default.
+    // A test file opens up to about 40 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -8,11 +8,15 @@ import { logError } from './logger.js';
 // The app times out at 15 s, and must receive the 503 before then.
 const SMTP_TIMEOUT_MS = 6000;
 
-// Status 5.7.x is a policy refusal, such as a missing SMTP login, whatever the recipient.
-const rejectedRecipientErrorSchema = z.object({
-  command: z.literal('RCPT TO'),
-  response: z.string().regex(/^(501|550|553)[ -](?!5\.7\.)/),
-});
+const rejectedRecipientErrorSchema = z.union([
+  // Status 5.7.x is a policy refusal, such as a missing SMTP login, whatever the recipient.
+  z.object({
+    command: z.literal('RCPT TO'),
+    response: z.string().regex(/^(501|550|553)[ -](?!5\.7\.)/),
+  }),
+  // Nodemailer refuses some addresses itself.
+  z.object({ command: z.literal('API'), rejected: z.array(z.unknown()).min(1) }),
+]);
 
 export interface Mail {
   to: string;

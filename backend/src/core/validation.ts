@@ -35,8 +35,13 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const reasonSchema = createTextSchema(1, 500);
 
+// PostgreSQL fails with an underflow when it converts a value such as 5e-324 to radians.
+const degreesSchema = z
+  .number()
+  .overwrite((degrees) => (Math.abs(degrees) < Number.EPSILON ? 0 : degrees));
+
 export const coordinatesSchema = z
-  .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
+  .object({ lat: degreesSchema.min(-90).max(90), lng: degreesSchema.min(-180).max(180) })
   .openapi('Coordinates');
 
 /** Rewrites a space separator, and offsets such as +0530 or +05, in the form that zod accepts. */
