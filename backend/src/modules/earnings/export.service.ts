@@ -1,6 +1,7 @@
 import { stringify, type Options } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
 
+import { getDecimalCount } from '../../core/currency.js';
 import type { Runtime } from '../../core/runtime.js';
 import { invoices } from '../invoices/invoices.model.js';
 import { jobs } from '../jobs/jobs.model.js';
@@ -29,11 +30,6 @@ const CSV_OPTIONS: Options = {
   // A spreadsheet may also split at these, and the remainder could start a formula.
   quoted_match: /[;\t]/,
 };
-
-function getDecimalCount(currency: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  return format.resolvedOptions().maximumFractionDigits ?? 0;
-}
 
 /** Exact, because the input bounds keep an invoice's amounts below 15 significant digits. */
 function formatMajorUnits(minorUnits: number, decimalCount: number): string {
