@@ -7,7 +7,7 @@ import { runUnitOfWork } from '../../core/unitOfWork.js';
 import { invoices } from '../invoices/invoices.model.js';
 import { lockWorkerRow } from '../workers/workers.service.js';
 import { payouts, type PayoutRow } from './payouts.model.js';
-import { getPayoutDetails } from './payouts.service.js';
+import { getPayout } from './payouts.service.js';
 import type { Payout } from './payouts.validation.js';
 import { addToPendingPayout } from './pendingPayout.service.js';
 
@@ -91,5 +91,5 @@ export async function payPayout(
     }
     return recordPayment(transaction, payout, invoiceIds);
   });
-  return getPayoutDetails(runtime, paidPayout);
+  return getPayout(runtime, paidPayout.id);
 }

@@ -16,7 +16,9 @@ export const payoutSchema = z
     workerId: z.uuid(),
     invoiceIds: z.array(z.uuid()),
     invoices: z.array(
-      invoiceSchema.pick({ id: true, jobId: true, number: true, subtotal: true, issuedAt: true }),
+      invoiceSchema
+        .pick({ id: true, jobId: true, number: true, subtotal: true })
+        .extend({ issuedAt: z.iso.datetime() }),
     ),
     amount: z.int(),
     currency: z.string(),
