@@ -85,6 +85,16 @@ async function tryLockSweep(transaction: Executor): Promise<boolean> {
   return getOnlyRow(rows).is_locked;
 }
 
+async function enqueueDueRounds(transaction: Executor, now: Date): Promise<void> {
+  // A sweep that outlasts its interval must not be joined by the next one.
+  if (!(await tryLockSweep(transaction))) {
+    return;
+  }
+  for (const jobId of new Set(await findDueJobIds(transaction, now))) {
+    await enqueueTask(transaction, redispatchJobTask.name, { jobId }, { key: `dispatch:${jobId}` });
+  }
+}
+
 /**
  * Starts a dispatch round for each job that needs one. Most waiting jobs need none, and one sweep
  * over all of them costs far less than a timer for each.
@@ -103,12 +113,6 @@ export const resumeDispatchTask: Task = {
       {},
       { runAt, key: resumeDispatchTask.name },
     );
-
-    const dueJobIds = await runTransaction(database, async (transaction) =>
-      (await tryLockSweep(transaction)) ? findDueJobIds(transaction, now) : [],
-    );
-    for (const jobId of new Set(dueJobIds)) {
-      await enqueueTask(database, redispatchJobTask.name, { jobId }, { key: `dispatch:${jobId}` });
-    }
+    await runTransaction(database, (transaction) => enqueueDueRounds(transaction, now));
   },
 };
