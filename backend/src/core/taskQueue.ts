@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { sql } from 'drizzle-orm';
 import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
 
@@ -23,6 +25,8 @@ interface EnqueueOptions {
   /** Replaces a waiting task that has the same key. */
   key?: string;
   maxAttempts?: number;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
 }
 
 export interface TaskRunner {
@@ -36,12 +40,15 @@ export const taskQueueLogger = new Logger(() => (level, message) => {
   }
 });
 
-/** Pass the transaction that causes the task, so that both commit or neither does. */
+/**
+ * Pass the transaction that causes the task, so that both commit or neither does. An array
+ * `payload` is a batch: its items run concurrently, and only the failed ones are retried.
+ */
 export async function enqueueTask(
   executor: Executor,
   taskName: string,
   payload: object,
-  { runAt, key, maxAttempts }: EnqueueOptions = {},
+  { runAt, key, maxAttempts, priority }: EnqueueOptions = {},
 ): Promise<void> {
   await executor.execute(sql`
     select 1 from graphile_worker.add_job(
@@ -49,7 +56,8 @@ export async function enqueueTask(
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt ?? null},
       job_key => ${key ?? null},
-      max_attempts => ${maxAttempts ?? null}
+      max_attempts => ${maxAttempts ?? null},
+      priority => ${priority ?? null}
     )`);
 }
 
@@ -85,8 +93,12 @@ export async function startTaskRunner(
   const taskList: TaskList = {};
   const cronItems = [];
   for (const task of tasks) {
-    taskList[task.name] = (payload, { abortSignal }) =>
-      runTask(runtime, task, payload, abortSignal);
+    taskList[task.name] = (payload, { abortSignal }) => {
+      // Each running item may listen to this shared signal.
+      setMaxListeners(Infinity, abortSignal);
+      const runItem = (item: unknown): Promise<void> => runTask(runtime, task, item, abortSignal);
+      return Array.isArray(payload) ? payload.map(runItem) : runItem(payload);
+    };
     if (task.schedule !== undefined) {
       cronItems.push({ task: task.name, match: task.schedule });
       await enqueueTask(runtime.database, task.name, {}, { key: task.name });

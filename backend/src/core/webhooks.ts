@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Webhook } from 'standardwebhooks';
+import { request } from 'undici';
 import { z } from 'zod';
 
 import { getDatabaseTime } from './database.js';
@@ -9,7 +10,10 @@ import type { UnitOfWork } from './unitOfWork.js';
 
 const DELIVERY_TIMEOUT_MS = 10_000;
 // With graphile-worker's exponential backoff, the last attempt comes after about 28 hours.
-const MAX_DELIVERY_ATTEMPTS = 14;
+const DELIVERY_OPTIONS = { maxAttempts: 14 };
+// One job causes hundreds of pushes. They wait behind other webhooks, and are retried for 90 s.
+const PUSH_DELIVERY_OPTIONS = { maxAttempts: 5, priority: 1 };
+const MAX_DELIVERIES_PER_TASK = 25;
 
 type WebhookType =
   | 'job.updated'
@@ -35,7 +39,7 @@ class WebhookTimeoutError extends Error {
 
 async function postWebhook(
   url: string,
-  request: RequestInit,
+  content: { headers: Record<string, string>; body: string },
   shutdownSignal?: AbortSignal,
 ): Promise<void> {
   // shutdownSignal lives as long as the process, so each request removes its listener.
@@ -44,15 +48,10 @@ async function postWebhook(
   const timer = setTimeout(() => controller.abort(new WebhookTimeoutError()), DELIVERY_TIMEOUT_MS);
   shutdownSignal?.addEventListener('abort', abortRequest);
   try {
-    const response = await fetch(url, {
-      ...request,
-      method: 'POST',
-      redirect: 'manual',
-      signal: controller.signal,
-    });
-    await response.body?.cancel();
-    if (!response.ok) {
-      throw new WebhookStatusError(response.status);
+    const response = await request(url, { ...content, method: 'POST', signal: controller.signal });
+    await response.body.dump();
+    if (response.statusCode >= 300) {
+      throw new WebhookStatusError(response.statusCode);
     }
   } finally {
     clearTimeout(timer);
@@ -78,19 +77,27 @@ export const deliverWebhookTask: Task = {
   },
 };
 
-export async function enqueueWebhook(
+/** Each of `dataItems` becomes a webhook of its own. */
+export async function enqueueWebhooks(
   { transaction, config }: Pick<UnitOfWork, 'transaction' | 'config'>,
   type: WebhookType,
-  data: object,
+  dataItems: object[],
 ): Promise<void> {
   if (config.WEBHOOK_URL === undefined) {
     return;
   }
-  const body = JSON.stringify({ type, timestamp: await getDatabaseTime(transaction), data });
-  await enqueueTask(
-    transaction,
-    deliverWebhookTask.name,
-    { webhookId: `msg_${randomUUID()}`, body },
-    { maxAttempts: MAX_DELIVERY_ATTEMPTS },
-  );
+  const timestamp = await getDatabaseTime(transaction);
+  const deliveries = dataItems.map((data) => ({
+    webhookId: `msg_${randomUUID()}`,
+    body: JSON.stringify({ type, timestamp, data }),
+  }));
+  const options = type === 'push.requested' ? PUSH_DELIVERY_OPTIONS : DELIVERY_OPTIONS;
+  while (deliveries.length > 0) {
+    const batch = deliveries.splice(0, MAX_DELIVERIES_PER_TASK);
+    await enqueueTask(transaction, deliverWebhookTask.name, batch, options);
+  }
+}
+
+export function enqueueWebhook(unit: UnitOfWork, type: WebhookType, data: object): Promise<void> {
+  return enqueueWebhooks(unit, type, [data]);
 }

@@ -1,8 +1,9 @@
 import { Webhook } from 'standardwebhooks';
 import { expect, it, vi } from 'vitest';
 
-import { queryRows } from '../support/database.js';
-import { webhookReceiver } from '../support/server.js';
+import { enqueueWebhooks } from '../../src/core/webhooks.js';
+import { database, queryRows } from '../support/database.js';
+import { server, webhookReceiver } from '../support/server.js';
 import { createTicket } from '../support/tickets.js';
 import { WEBHOOK_SECRET } from '../support/webhookReceiver.js';
 
@@ -16,7 +17,7 @@ function getDeliveries(ticketId: string) {
 async function skipBackoff() {
   const rows = await queryRows(
     `update graphile_worker._private_jobs set run_at = now()
-     where payload ->> 'webhookId' is not null returning id`,
+     where payload -> 0 ->> 'webhookId' is not null returning id`,
   );
   return rows.length;
 }
@@ -48,4 +49,17 @@ it('signs the third attempt so that standardwebhooks verifies it', async () => {
     timestamp: expect.any(String),
     data: { ...ticket, messages: [] },
   });
+});
+
+it('retries only the failed webhook of a batch', async () => {
+  webhookReceiver.setResponder(({ data }) =>
+    data.id === 'failing' && getDeliveries(data.id).length === 1 ? 500 : 204,
+  );
+  const dataItems = [{ id: 'failing' }, { id: 'passing' }];
+  const { config } = server.runtime;
+
+  await enqueueWebhooks({ transaction: database, config }, 'push.requested', dataItems);
+  await vi.waitUntil(async () => (await skipBackoff()) === 0, QUEUE_TIMEOUT_MS);
+
+  expect(dataItems.map(({ id }) => getDeliveries(id).length)).toEqual([2, 1]);
 });

@@ -1,12 +1,13 @@
+import DataLoader from 'dataloader';
 import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Config } from '../../config.js';
-import type { Database } from '../../core/database.js';
+import { runTransaction, type Database, type Executor } from '../../core/database.js';
 import { pushPayloadSchema, type PushSender } from '../../core/push.js';
 import { enqueueTask, type Task } from '../../core/taskQueue.js';
 import type { UnitOfWork } from '../../core/unitOfWork.js';
-import { enqueueWebhook } from '../../core/webhooks.js';
+import { enqueueWebhooks } from '../../core/webhooks.js';
 import { workers } from '../workers/workers.model.js';
 
 // A push that is minutes late is of no use, so retries stop early.
@@ -28,11 +29,11 @@ export const sendPushesTask: Task = {
       .where(and(inArray(workers.id, workerIds), eq(workers.isAlertingEnabled, true)));
     const recipientIds = new Set(recipients.map((recipient) => recipient.id));
 
-    for (const { workerId, payload } of pushes) {
-      if (recipientIds.has(workerId)) {
-        await pushSender.send(workerId, payload);
-      }
-    }
+    await Promise.all(
+      pushes
+        .filter(({ workerId }) => recipientIds.has(workerId))
+        .map(({ workerId, payload }) => pushSender.send(workerId, payload)),
+    );
   },
 };
 
@@ -45,19 +46,38 @@ export async function enqueuePushes({ transaction }: UnitOfWork, pushes: Push[])
   );
 }
 
+async function enqueuePushWebhooks(
+  config: Config,
+  transaction: Executor,
+  pushes: readonly Push[],
+): Promise<void> {
+  const workerIds = pushes.map((push) => push.workerId);
+  const devices = await transaction
+    .select({ workerId: workers.id, token: workers.pushToken, platform: workers.pushPlatform })
+    .from(workers)
+    .where(inArray(workers.id, workerIds));
+  const deviceByWorkerId = new Map(devices.map((device) => [device.workerId, device]));
+  const dataItems = pushes.map((push) => ({ ...deviceByWorkerId.get(push.workerId), ...push }));
+  await enqueueWebhooks({ transaction, config }, 'push.requested', dataItems);
+}
+
 /** Hands each push to the operator's relay as a `push.requested` webhook. */
 export function createWebhookPushSender(config: Config, database: Database): PushSender {
+  // Collects the pushes that are sent together, so that a job's offers share their queries.
+  const pushBatcher = new DataLoader(
+    async (pushes: readonly Push[]) => {
+      await runTransaction(database, (transaction) =>
+        enqueuePushWebhooks(config, transaction, pushes),
+      );
+      return pushes;
+    },
+    { cache: false },
+  );
   return {
     async send(workerId, payload) {
-      if (config.WEBHOOK_URL === undefined) {
-        return;
+      if (config.WEBHOOK_URL !== undefined) {
+        await pushBatcher.load({ workerId, payload });
       }
-      const [device] = await database
-        .select({ token: workers.pushToken, platform: workers.pushPlatform })
-        .from(workers)
-        .where(eq(workers.id, workerId));
-      const data = { workerId, ...device, payload };
-      await enqueueWebhook({ transaction: database, config }, 'push.requested', data);
     },
   };
 }
