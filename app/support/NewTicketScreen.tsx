@@ -17,38 +17,39 @@ import type { ScreenProps } from '@/types/navigation';
 
 export function NewTicketScreen({ navigation, route }: ScreenProps<'NewTicket'>): ReactElement {
   const form = useTicketForm(route.params);
-  const { control, photoSelection, submission } = form;
+  const { control, photoSelection, ticketId, hasUnsavedEdits } = form;
   const isFocused = useIsFocused();
-  const isLocked = form.isSubmitting || submission !== undefined;
+  const isLocked = form.isSubmitting || ticketId !== undefined;
 
   // An effect, because the guard blocks navigation until it has rendered without changes.
   useEffect(() => {
-    if (isFocused && submission?.unsavedFields.length === 0) {
-      navigation.replace('Ticket', { ticketId: submission.ticketId });
+    if (isFocused && ticketId !== undefined && !hasUnsavedEdits) {
+      navigation.replace('Ticket', { ticketId });
     }
-  }, [isFocused, submission, navigation]);
+  }, [isFocused, ticketId, hasUnsavedEdits, navigation]);
 
-  const footer = submission?.unsavedFields.length ? (
-    <NoticeCard
-      icon="information-circle"
-      title="An earlier try reached support"
-      message={`The ticket may not have your later changes (${submission.unsavedFields.join(', ')}). Check it, and reply if something is missing.`}
-      action={{
-        label: 'View ticket',
-        onPress: () => navigation.replace('Ticket', { ticketId: submission.ticketId }),
-      }}
-    />
-  ) : (
-    <>
-      <FieldError message={form.errorMessage} />
-      <Button
-        label="Submit ticket"
-        isLoading={isLocked}
-        disabled={photoSelection.isPicking}
-        onPress={form.submitForm}
+  const footer =
+    ticketId !== undefined && hasUnsavedEdits ? (
+      <NoticeCard
+        icon="information-circle"
+        title="An earlier try reached support"
+        message="The ticket may not have your later changes. Check it, and reply if something is missing."
+        action={{
+          label: 'View ticket',
+          onPress: () => navigation.replace('Ticket', { ticketId }),
+        }}
       />
-    </>
-  );
+    ) : (
+      <>
+        <FieldError message={form.errorMessage} />
+        <Button
+          label="Submit ticket"
+          isLoading={isLocked}
+          disabled={photoSelection.isPicking}
+          onPress={form.submitForm}
+        />
+      </>
+    );
 
   return (
     <Screen

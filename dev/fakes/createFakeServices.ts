@@ -10,6 +10,7 @@ import { createFakeNotifications, type FakeNotifications } from './fakeNotificat
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
 import { createFakeSystemSettings, type FakeSystemSettings } from './fakeSystemSettings';
+import { createFakeTemporaryFiles } from './fakeTemporaryFiles';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createFakeTokenStore, type FakeTokenStore } from './fakeTokenStore';
 import { FakeSiteMap } from './map/FakeSiteMap';
@@ -48,6 +49,7 @@ export function createFakeServices(apiUrl: string): FakeServices {
     TimePicker: FakeTimePicker,
     photoPicker: createFakePhotoPicker(),
     fileSharing: createFakeFileSharing(),
+    temporaryFiles: createFakeTemporaryFiles(),
     systemSettings: createFakeSystemSettings(),
     crashReporter: createFakeCrashReporter(),
     async dispose() {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/useAppRuntime';
 import type { Photo } from '@/services/appServices';
@@ -17,9 +17,11 @@ export interface PhotoSelection {
 }
 
 export function usePhotoSelection(): PhotoSelection {
-  const { photoPicker } = useServices();
+  const { photoPicker, temporaryFiles, crashReporter } = useServices();
   // Not a form field: react-hook-form clones its values, and a native File cannot be cloned.
   const [photos, setPhotos] = useState<Photo[]>([]);
+  // Includes the photos that were removed from the form.
+  const pickedUris = useRef<string[]>([]);
   const { mutate, data, isPending, isError } = useMutation({
     mutationFn: (source: PhotoSource) =>
       source === 'camera'
@@ -27,10 +29,19 @@ export function usePhotoSelection(): PhotoSelection {
         : photoPicker.pickPhotos(MAX_PHOTO_COUNT - photos.length),
     onSuccess(result) {
       if (result.status === 'picked') {
+        pickedUris.current = [...pickedUris.current, ...result.photos.map(({ uri }) => uri)];
         setPhotos((currentPhotos) => [...currentPhotos, ...result.photos]);
       }
     },
   });
+
+  // A photo may show the customer's home, so its file is deleted when the form closes.
+  useEffect(
+    () => () => {
+      temporaryFiles.deletePhotos(pickedUris.current).catch(crashReporter.reportError);
+    },
+    [temporaryFiles, crashReporter],
+  );
 
   return {
     photos,

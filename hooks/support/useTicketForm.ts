@@ -1,5 +1,6 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -7,10 +8,9 @@ import { useForm, type Control } from 'react-hook-form';
 import { useSession } from '@/hooks/useSession';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
 import {
-  createTicketSubmitter,
   getSubmissionErrorMessage,
+  submitTicket,
   type TicketFormValues,
-  type TicketSubmission,
 } from '@/services/support/submitTicket';
 import { ticketDescriptionSchema } from '@/utils/tickets';
 
@@ -29,12 +29,19 @@ interface TicketForm {
   photoSelection: PhotoSelection;
   hasChanges: boolean;
   isSubmitting: boolean;
-  submission: TicketSubmission | undefined;
+  /** Set once the ticket exists. */
+  ticketId: string | undefined;
+  /** True when the backend kept an earlier attempt, and the attempts differed. */
+  hasUnsavedEdits: boolean;
   errorMessage: string | null;
   submitForm: () => Promise<void>;
 }
 
 const ticketSchema = Joi.object<TicketFields>({ description: ticketDescriptionSchema }).unknown();
+
+function serializeValues({ photos, ...fields }: TicketFormValues): string {
+  return JSON.stringify([fields, photos.map(({ uri }) => uri)]);
+}
 
 export function useTicketForm(prefill: Partial<TicketFields> = {}): TicketForm {
   const { category = 'site_issue', jobId = null, description = '' } = prefill;
@@ -45,9 +52,11 @@ export function useTicketForm(prefill: Partial<TicketFields> = {}): TicketForm {
   });
   const photoSelection = usePhotoSelection();
   const { photos } = photoSelection;
-  const [submitTicket] = useState(() => createTicketSubmitter(session));
+  const [clientId] = useState(randomUUID);
+  const [serializedAttempts, setSerializedAttempts] = useState<string[]>([]);
   const mutation = useMutation({
-    mutationFn: submitTicket,
+    mutationFn: (values: TicketFormValues) => submitTicket(session, clientId, values),
+    onMutate: (values) => setSerializedAttempts([...serializedAttempts, serializeValues(values)]),
     onSuccess: playSuccessHaptic,
     onError: playErrorHaptic,
   });
@@ -59,7 +68,8 @@ export function useTicketForm(prefill: Partial<TicketFields> = {}): TicketForm {
     photoSelection,
     hasChanges: (formState.isDirty || photos.length > 0) && !mutation.isSuccess,
     isSubmitting: mutation.isPending,
-    submission: mutation.data,
+    ticketId: mutation.data?.ticketId,
+    hasUnsavedEdits: mutation.data?.isRepeat === true && new Set(serializedAttempts).size > 1,
     errorMessage: error && getSubmissionErrorMessage(error),
     submitForm: handleSubmit((fields) => mutation.mutate({ ...fields, photos }), playErrorHaptic),
   };

@@ -4,9 +4,11 @@ import { unwrapResult } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/apiError';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import type { Photo } from '@/services/appServices';
+import { getDraftKey } from '@/services/queries/messageQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
-import { getTicketKey, refreshTickets, sendTicketReply } from '@/services/queries/ticketQueries';
+import { getTicketKey, refreshTickets } from '@/services/queries/ticketQueries';
 import type { Ticket, TicketDetail } from '@/types/models';
+import type { UnsentMessage } from '@/utils/messageRows';
 import { MAX_PHOTO_MEGABYTES } from '@/utils/tickets';
 
 export interface TicketFormValues extends Pick<Ticket, 'category' | 'description' | 'jobId'> {
@@ -15,8 +17,8 @@ export interface TicketFormValues extends Pick<Ticket, 'category' | 'description
 
 export interface TicketSubmission {
   ticketId: string;
-  /** Fields edited after an attempt that had in fact arrived. A ticket's fields cannot change. */
-  unsavedFields: ('category' | 'job' | 'photos')[];
+  /** True when the backend kept an earlier attempt, whose reply was lost. */
+  isRepeat: boolean;
 }
 
 function buildFormData(clientId: string, values: TicketFormValues): FormData {
@@ -33,52 +35,30 @@ function buildFormData(clientId: string, values: TicketFormValues): FormData {
   return formData;
 }
 
-async function uploadTicket(
+/** However often it is called with one `clientId`, it creates one ticket. */
+export async function submitTicket(
   { api, queryClient }: QueryContext,
   clientId: string,
   values: TicketFormValues,
-): Promise<{ ticket: Ticket; isRepeat: boolean }> {
+): Promise<TicketSubmission> {
   const request = api.POST('/api/tickets', {
     body: { clientId, category: values.category, description: values.description },
     bodySerializer: () => buildFormData(clientId, values),
   });
   const ticket = await unwrapResult(request);
+  const isRepeat = (await request).response.status === 200;
+
   queryClient.setQueryData<TicketDetail>(
     getTicketKey(ticket.id),
     (cachedTicket) => cachedTicket ?? { ...ticket, messages: [] },
   );
+  // A ticket cannot be edited, so a description that missed it becomes the draft of a reply.
+  if (isRepeat && ticket.description !== values.description) {
+    const draft: UnsentMessage = { clientId: randomUUID(), body: values.description };
+    queryClient.setQueryData(getDraftKey(ticket.id), draft);
+  }
   void refreshTickets(queryClient);
-  return { ticket, isRepeat: (await request).response.status === 200 };
-}
-
-/** Returns the submit function of one form. However often it is called, it creates one ticket. */
-export function createTicketSubmitter(
-  context: QueryContext,
-): (values: TicketFormValues) => Promise<TicketSubmission> {
-  const clientId = randomUUID();
-  const attemptedPhotoLists = new Set<string>();
-  let correction = { clientId: randomUUID(), body: '' };
-
-  return async function submitTicket(values) {
-    attemptedPhotoLists.add(values.photos.map(({ uri }) => uri).join());
-    const { ticket, isRepeat } = await uploadTicket(context, clientId, values);
-    const unsavedFields: TicketSubmission['unsavedFields'] = [];
-    if (!isRepeat) {
-      return { ticketId: ticket.id, unsavedFields };
-    }
-
-    // The backend kept an earlier attempt, so an edited description follows as a reply.
-    if (ticket.description !== values.description) {
-      if (correction.body !== values.description) {
-        correction = { clientId: randomUUID(), body: values.description };
-      }
-      await sendTicketReply(context, ticket.id, correction);
-    }
-    if (ticket.category !== values.category) unsavedFields.push('category');
-    if (ticket.jobId !== values.jobId) unsavedFields.push('job');
-    if (attemptedPhotoLists.size > 1) unsavedFields.push('photos');
-    return { ticketId: ticket.id, unsavedFields };
-  };
+  return { ticketId: ticket.id, isRepeat };
 }
 
 export function getSubmissionErrorMessage(error: unknown): string {
