@@ -1,7 +1,11 @@
+import { getCachedJob } from '@/services/queries/jobQueries';
+import { useSessionStore } from '@/stores/sessionStore';
 import { dismissToasts, showToast, type ToastContent } from '@/stores/toastStore';
 import type { AlertPayload } from '@/types/alerts';
 
 import { isAlertTargetVisible, openAlertTarget } from './navigation/alertNavigation';
+
+const MAX_REASON_LENGTH = 120;
 
 const STYLE_BY_ALERT_TYPE: Record<AlertPayload['type'], Pick<ToastContent, 'tone' | 'icon'>> = {
   offer: { tone: 'success', icon: 'briefcase' },
@@ -14,13 +18,32 @@ const STYLE_BY_ALERT_TYPE: Record<AlertPayload['type'], Pick<ToastContent, 'tone
   location_stale: { tone: 'warning', icon: 'location' },
 };
 
+/** An alert omits the reason, which may name the street, because a locked screen can show it. */
+function getJobChangeReason({ type, targetId }: AlertPayload): string | null {
+  const state = useSessionStore.getState();
+  if (state.status !== 'signed_in' || (type !== 'job_cancelled' && type !== 'job_updated')) {
+    return null;
+  }
+  const job = getCachedJob(state.session.queryClient, targetId);
+  return (type === 'job_cancelled' ? job?.cancelReason : job?.backOfficeReason) ?? null;
+}
+
+function getToastMessage(alert: AlertPayload): string {
+  const reason = getJobChangeReason(alert);
+  if (reason === null) {
+    return alert.body;
+  }
+  const excerpt = [...reason].slice(0, MAX_REASON_LENGTH).join('');
+  return `${alert.body}\nReason: ${excerpt === reason ? reason : `${excerpt}…`}`;
+}
+
 export function showAlertToast(alert: AlertPayload): void {
   if (!isAlertTargetVisible(alert)) {
     showToast({
       ...STYLE_BY_ALERT_TYPE[alert.type],
       alert,
       title: alert.title,
-      message: alert.body,
+      message: getToastMessage(alert),
       onPress: () => openAlertTarget(alert),
     });
   }
