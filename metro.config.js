@@ -6,4 +6,9 @@ const { parseApiUrl } = require('./utils/parseApiUrl');
 if (process.env.NODE_ENV === 'production') parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
 
 // Expo's default config, plus the debug id that links a bundle to its source map.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// An optional dependency of react-native-calendars. Only its AgendaList calls it.
+config.resolver.blockList.push(/node_modules[\\/]moment[\\/]/);
+
+module.exports = config;
