@@ -46,9 +46,15 @@ const MODULE_ROUTERS = [
   backOfficeTicketRoutes,
 ];
 
+// Both phone platforms would otherwise keep replies, addresses included, in an HTTP cache on disk.
+const disableCaching: MiddlewareHandler = (context, next) => {
+  context.header('Cache-Control', 'no-store');
+  return next();
+};
+
 export function createApp(middleware: MiddlewareHandler[] = []): OpenAPIHono<AppEnv> {
   const app = createRouter();
-  for (const handler of middleware) {
+  for (const handler of [...middleware, disableCaching]) {
     app.use(handler);
   }
   for (const router of MODULE_ROUTERS) {

@@ -38,6 +38,14 @@ it('omits the site from offers', async () => {
   expect(JSON.stringify(offers)).not.toMatch(SITE_PATTERN);
 });
 
+it('forbids HTTP caches to store a reply that holds the site', async () => {
+  const { worker, job } = await createAcceptedJob();
+
+  const response = await worker.client.get(`/api/jobs/${job.id}`);
+
+  expect(response.headers.get('cache-control')).toBe('no-store');
+});
+
 it('hides the job and its route from a worker who only has an offer', async () => {
   const { worker, job } = await createOfferedJob();
 
