@@ -45,6 +45,29 @@ describe('sending', () => {
     await waitFor(() => expect(server.state.messages).toMatchObject([{ body: 'On my way' }]));
   });
 
+  it('ignores a second tap on a quick reply that is already acknowledged', async () => {
+    const phone = await launchOnChat(buildJob());
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    const enqueue = jest.spyOn(phone.getSession().chatOutbox, 'enqueue').mockResolvedValue();
+
+    await pressControl('button', 'On my way');
+    await pressControl('button', 'On my way');
+    dateSpy.mockRestore();
+
+    expect(enqueue).toHaveBeenCalledTimes(1);
+  });
+
+  it('queues one message for a double tap on Send', async () => {
+    const phone = await launchOnChat(buildJob());
+    const { chatOutbox } = phone.getSession();
+    const enqueue = jest.spyOn(chatOutbox, 'enqueue').mockReturnValue(new Promise(jest.fn()));
+
+    await sendText('Message', 'Just parked');
+    await pressControl('button', 'Send');
+
+    expect(enqueue).toHaveBeenCalledTimes(1);
+  });
+
   it('shows one bubble for a client id that is sent four times', async () => {
     const job = buildJob();
     const phone = await launchOnChat(job);

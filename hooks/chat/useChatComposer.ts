@@ -1,10 +1,13 @@
 import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 
 import { useSession } from '@/hooks/useSession';
 import { showErrorToast } from '@/stores/toastStore';
 import type { UnsentMessage } from '@/utils/messageRows';
 
 import { useDraft } from './useDraft';
+
+const DOUBLE_TAP_WINDOW_MS = 2000;
 
 interface ChatComposerState {
   text: string;
@@ -16,6 +19,7 @@ interface ChatComposerState {
 export function useChatComposer(jobId: string): ChatComposerState {
   const { chatOutbox } = useSession();
   const { text, setText, submitDraft } = useDraft(jobId);
+  const lastQuickReply = useRef({ body: '', sentAtMs: 0 });
 
   function enqueueMessage(message: UnsentMessage): Promise<void> {
     return chatOutbox.enqueue({ jobId, ...message });
@@ -26,9 +30,11 @@ export function useChatComposer(jobId: string): ChatComposerState {
     setText,
     sendDraft: () => void submitDraft(enqueueMessage).catch(showErrorToast),
     sendQuickReply(body) {
-      const { entries } = chatOutbox.store.getState();
-      const isAlreadyQueued = entries.some((entry) => entry.jobId === jobId && entry.body === body);
-      if (!isAlreadyQueued) {
+      const previous = lastQuickReply.current;
+      const isDoubleTap =
+        previous.body === body && Date.now() - previous.sentAtMs < DOUBLE_TAP_WINDOW_MS;
+      if (!isDoubleTap) {
+        lastQuickReply.current = { body, sentAtMs: Date.now() };
         enqueueMessage({ clientId: randomUUID(), body }).catch(showErrorToast);
       }
     },

@@ -10,13 +10,8 @@ import { useEffect, useMemo } from 'react';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { usePendingMessages } from '@/hooks/useOutboxEntries';
 import { useSession } from '@/hooks/useSession';
-import { unwrapResult } from '@/services/api/apiClient';
-import {
-  getRefusedMessagesKey,
-  getThreadKey,
-  removeOlderPages,
-} from '@/services/queries/messageQueries';
-import { cursorPagination } from '@/services/queries/queryClient';
+import { getRefusedMessagesKey, removeOlderPages } from '@/services/queries/messageQueries';
+import { getThreadQuery } from '@/services/queries/threadQueries';
 import type { Job, Message, Page } from '@/types/models';
 import { buildMessageRows, type MessageRow, type UnsentMessage } from '@/utils/messageRows';
 
@@ -38,14 +33,9 @@ function useMessages(jobId: string): UseInfiniteQueryResult<Message[]> {
   useEffect(() => () => removeOlderPages(queryClient, jobId), [queryClient, jobId]);
 
   return useInfiniteQuery({
-    queryKey: getThreadKey(jobId),
+    ...getThreadQuery<Message[]>({ api, queryClient }, jobId),
     // Storing a socket event marks the thread as fresh, although earlier events may be missing.
     staleTime: 0,
-    queryFn({ pageParam }): Promise<Page<Message>> {
-      const params = { path: { id: jobId }, query: { cursor: pageParam ?? undefined } };
-      return unwrapResult(api.GET('/api/jobs/{id}/messages', { params }));
-    },
-    ...cursorPagination,
     select: selectOldestFirst,
   });
 }

@@ -20,7 +20,9 @@ interface Draft {
 export function useDraft(threadId: string): Draft {
   const queryClient = useQueryClient();
   const savedDraft = queryClient.getQueryData<UnsentMessage>(getDraftKey(threadId)) ?? EMPTY_DRAFT;
+  // A ref, because a send can finish after more typing or after the screen has closed.
   const draftRef = useRef(savedDraft);
+  const isSendingRef = useRef(false);
   const [text, setRenderedText] = useState(savedDraft.body);
 
   const saveDraft = useCallback(() => {
@@ -44,11 +46,16 @@ export function useDraft(threadId: string): Draft {
     setText,
     async submitDraft(sendMessage) {
       const { clientId, body } = draftRef.current;
-      // A second tap can arrive before the cleared composer has rendered.
-      if (body === '') {
+      // A second tap can arrive during the send, or before the cleared composer has rendered.
+      if (isSendingRef.current || body === '') {
         return;
       }
-      await sendMessage({ clientId, body: body.trim() });
+      isSendingRef.current = true;
+      try {
+        await sendMessage({ clientId, body: body.trim() });
+      } finally {
+        isSendingRef.current = false;
+      }
       // Text that was typed during the send stays in the composer.
       if (draftRef.current.body.startsWith(body)) {
         setText(draftRef.current.body.slice(body.length).trimStart());
