@@ -4,7 +4,7 @@ import type { SqlDatabase, Unsubscribe } from '@/services/appServices';
 import { isPersistedQuery } from '@/services/queries/queryKeys';
 
 /** Bounds the work at launch. The least recently updated queries are dropped. */
-const MAX_PERSISTED_QUERY_COUNT = 300;
+export const MAX_PERSISTED_QUERY_COUNT = 300;
 
 interface CachedQueryRow {
   /** react-query's hash is the query key as JSON. */
