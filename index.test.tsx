@@ -8,7 +8,9 @@ jest.mock('expo-background-task', () => ({ unregisterTaskAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null }));
 jest.mock('expo-location', () => ({ Accuracy: {}, hasStartedLocationUpdatesAsync: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: jest.requireActual('@/dev/fakes/fakeDatabase').openFakeDatabase,
+}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>

@@ -93,6 +93,15 @@ it('erases the street at a launch that finds no token', async () => {
   expect(await phone.dumpDatabase()).not.toContain(STREET);
 });
 
+it('deletes picked photos and shared files on sign-out', async () => {
+  const phone = await launchOnlineSession();
+  const deleteSpy = jest.spyOn(phone.services.temporaryFiles, 'deleteAllFiles');
+
+  await phone.getSessionManager().endSession();
+
+  expect(deleteSpy).toHaveBeenCalledTimes(1);
+});
+
 it('never stores an offer in SQLite', async () => {
   const offer = buildOffer();
   const phone = await launchOnlineSession({ offers: [offer] });

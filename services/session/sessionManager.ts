@@ -47,7 +47,7 @@ export function createSessionManager(
     currentSession = null;
   }
 
-  /** Also stops what outlives the process: background tasks, pushes and notifications. */
+  /** Also removes what outlives the process: background tasks, pushes, notifications and files. */
   function setSignedOut({ hasExpired }: { hasExpired: boolean }): void {
     closeSession();
     pushGateway.unregister();
@@ -55,6 +55,7 @@ export function createSessionManager(
       backgroundTasks.stopLocationUpdates(),
       backgroundTasks.stopPeriodicTask(),
       notifications.cancelAllNotifications(),
+      services.temporaryFiles.deleteAllFiles(),
     ]).catch(crashReporter.reportError);
     onStateChange({ status: 'signed_out', hasExpired });
   }
