@@ -7,6 +7,9 @@ import { getCachedWorker } from '@/services/queries/workerQueries';
 import { markOfferAlertsWithdrawn, pruneAlertLog, recordAlert } from '@/services/storage/alertLog';
 import type { AlertPayload } from '@/types/alerts';
 
+/** With alerts switched off, these still appear in the app, without sound. */
+const ALWAYS_SHOWN_TYPES: AlertPayload['type'][] = ['job_cancelled', 'job_updated'];
+
 export interface AlertObserver {
   onForegroundAlert(alert: AlertPayload): void;
   onAlertWithdrawn(alertId: string): void;
@@ -45,7 +48,7 @@ export function createAlertPresenter(options: PresenterOptions): AlertPresenter 
   async function presentAlert(alert: AlertPayload): Promise<void> {
     const isNew = await recordAlert(database, alert.id);
     const isSilenced = getCachedWorker(queryClient)?.isAlertingEnabled === false;
-    if (!isNew || isSilenced || isStopped) {
+    if (!isNew || isStopped || (isSilenced && !ALWAYS_SHOWN_TYPES.includes(alert.type))) {
       return;
     }
     if (isAppInForeground()) {
@@ -54,7 +57,9 @@ export function createAlertPresenter(options: PresenterOptions): AlertPresenter 
         playOfferHaptic();
       }
     }
-    await notifications.showNotification(alert);
+    if (!isSilenced) {
+      await notifications.showNotification(alert);
+    }
   }
 
   async function withdrawOfferAlerts(openAlertIds: string[]): Promise<void> {

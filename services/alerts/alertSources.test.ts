@@ -177,6 +177,17 @@ describe('a job update', () => {
     },
   );
 
+  it('shows a cancellation without sound when the worker has switched alerts off', async () => {
+    const job = buildJob();
+    const worker = buildWorker({ status: 'busy', isAlertingEnabled: false });
+    const phone = await launchOnlineSession({ jobs: [job], worker });
+
+    phone.server.publishJob(job, { state: 'cancelled', cancelledBy: 'customer' });
+
+    expect(await getSettledAlertIds(phone)).toEqual([]);
+    expect(useToastStore.getState().toasts).toMatchObject([{ title: 'Job cancelled' }]);
+  });
+
   it('alerts for a cancellation that only a background fetch finds', async () => {
     const job = buildJob();
     const phone = await launchOnlineSession({ jobs: [job] });
