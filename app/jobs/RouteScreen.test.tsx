@@ -53,6 +53,14 @@ it('updates the distance as the worker drives', async () => {
   expect(await screen.findByText('1.0 km')).toBeVisible();
 });
 
+it('replaces the ETA at the site', async () => {
+  const { phone } = await openRoadRoute();
+
+  act(() => phone.services.location.setPosition(SITE));
+
+  expect(await screen.findByText('You’re at the site')).toBeVisible();
+});
+
 it('draws a straight line as an estimate and labels it', async () => {
   await openJob(buildJob(), ORIGIN);
 

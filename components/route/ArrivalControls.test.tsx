@@ -11,7 +11,7 @@ import { formatTime } from '@/utils/dateFormats';
 async function openMapAt(position?: Coordinates, job = buildJob({ state: 'en_route' })) {
   const phone = await openJob(job, position);
   await openMap();
-  await screen.findByText(position ? /^ETA/ : 'Location needed');
+  await screen.findByText(position ? /^(ETA|You’re at the site)/ : 'Location needed');
   const transitionRoute = `POST /api/jobs/${job.id}/transitions`;
   return {
     job,

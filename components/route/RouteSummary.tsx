@@ -10,11 +10,16 @@ import { formatDistance, formatDuration } from '@/utils/measurements';
 import type { RouteProgress } from '@/utils/routeProgress';
 
 const ETA_REFRESH_INTERVAL_MS = 10_000;
+/** Below this, GPS error makes a distance and an ETA meaningless. */
+const MIN_REMAINING_METERS = 30;
 
 export function RouteSummary({ progress }: { progress: RouteProgress }): ReactElement {
   const { remainingMeters, remainingMinutes, isEstimate } = progress;
   const nowMs = useNow(ETA_REFRESH_INTERVAL_MS);
 
+  if (remainingMeters < MIN_REMAINING_METERS) {
+    return <AppText variant="title">You’re at the site</AppText>;
+  }
   if (remainingMinutes === null) {
     return (
       <View accessible>

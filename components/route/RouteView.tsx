@@ -28,6 +28,7 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
   const [cameraMode, setCameraMode] = useState<SiteMapProps['cameraMode']>(
     job.state === 'en_route' ? 'follow' : 'overview',
   );
+  const [overlayHeight, setOverlayHeight] = useState<number>(sizes.touchTarget);
   const [hasTiles, setHasTiles] = useState(false);
   const handleTilesLoaded = useCallback(() => setHasTiles(true), []);
   const isFollowing = cameraMode === 'follow';
@@ -44,13 +45,15 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
             workerPosition={position}
             route={line}
             cameraMode={cameraMode}
-            insets={{ top: paddingTop + sizes.touchTarget, bottom: radii.sheet }}
+            insets={{ top: paddingTop + overlayHeight, bottom: radii.sheet }}
             onPan={() => setCameraMode('free')}
             onTilesLoaded={handleTilesLoaded}
           />
         </View>
-        <RouteTopBar job={job} />
-        <ConnectionBanner />
+        <View onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}>
+          <RouteTopBar job={job} />
+          <ConnectionBanner />
+        </View>
         <View style={styles.mapControls}>
           {!hasTiles && <MapFailureNotice site={site} position={position} />}
           {hasTiles && position !== null && (
