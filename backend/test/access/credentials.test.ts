@@ -26,7 +26,9 @@ function getExpectedSchemeName(path: string) {
 }
 
 it('documents every mounted route in openapi.json', () => {
-  const mountedNames = createApp().routes.map(
+  // Hono lists application-wide middleware under the path `/*`.
+  const mountedRoutes = createApp().routes.filter(({ path }) => path !== '/*');
+  const mountedNames = mountedRoutes.map(
     ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`,
   );
 
