@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { buildJob, buildOffer, buildWorker, STREET } from '@/dev/fakes/server/records';
+import { buildJob, buildOffer, buildWorker, SITE, STREET } from '@/dev/fakes/server/records';
 import { getShownAlertIds, launchOnlineSession } from '@/dev/testing/onlinePhone';
 import { createTestPhone, launchTestApp, type TestPhone } from '@/dev/testing/testPhone';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -100,6 +100,14 @@ it('deletes picked photos and shared files on sign-out', async () => {
   await phone.getSessionManager().endSession();
 
   expect(deleteSpy).toHaveBeenCalledTimes(1);
+});
+
+it("never stores the worker's last position, which can be a site", async () => {
+  const worker = buildWorker({ status: 'offline', lastLat: SITE.lat, lastLng: SITE.lng });
+
+  const phone = await launchOnlineSession({ worker });
+
+  expect(await phone.dumpDatabase()).not.toContain(String(SITE.lat));
 });
 
 it('never stores an offer in SQLite', async () => {

@@ -16,11 +16,17 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-/** A list restores its first page only, so a long history does not slow the launch. */
+function hasLastPosition(data: unknown): data is object {
+  return typeof data === 'object' && data !== null && 'lastLat' in data;
+}
+
 function getPersistedData(data: unknown): unknown {
-  return isInfiniteData(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
+  // A list restores its first page only, so a long history does not slow the launch.
+  if (isInfiniteData(data)) {
+    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+  }
+  // When a job ends, the worker's last position is that of the site.
+  return hasLastPosition(data) ? { ...data, lastLat: null, lastLng: null } : data;
 }
 
 async function storeQueryEvent(database: SqlDatabase, event: QueryCacheNotifyEvent): Promise<void> {
