@@ -10,7 +10,7 @@ type Offer = components['schemas']['Offer'];
 const JOB_STEPS = ['accepted', 'en_route', 'arrived', 'in_progress', 'completed'] as const;
 type JobStep = (typeof JOB_STEPS)[number];
 
-export interface TestJob {
+interface TestJob {
   id: string;
   startOtp: string;
   endOtp: string;

@@ -11,7 +11,7 @@ import { useWatchedPosition } from './useWatchedPosition';
 
 const MIN_REROUTE_INTERVAL_MS = 15_000;
 
-export interface RouteGuidance {
+interface RouteGuidance {
   position: Position | null;
   progress: RouteProgress | null;
   line: SiteMapProps['route'];

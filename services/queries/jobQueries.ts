@@ -77,7 +77,7 @@ export function invalidateJob(queryClient: QueryClient, jobId: string): void {
   void queryClient.invalidateQueries({ queryKey: [...queryKeys.jobs, jobId] });
 }
 
-export async function fetchJob({ api, queryClient }: QueryContext, jobId: string): Promise<Job> {
+async function fetchJob({ api, queryClient }: QueryContext, jobId: string): Promise<Job> {
   const job = await unwrapResult(api.GET('/api/jobs/{id}', { params: { path: { id: jobId } } }));
   return storeJob(queryClient, job);
 }

@@ -15,7 +15,7 @@ export interface TicketFormValues extends Pick<Ticket, 'category' | 'description
   photos: Photo[];
 }
 
-export interface TicketSubmission {
+interface TicketSubmission {
   ticketId: string;
   /** True when the backend kept an earlier attempt, whose reply was lost. */
   isRepeat: boolean;
