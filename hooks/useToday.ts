@@ -1,18 +1,10 @@
 import { startOfDay } from 'date-fns/startOfDay';
-import { useSyncExternalStore } from 'react';
 
-const DATE_CHECK_INTERVAL_MS = 10_000;
+import { useClockValue } from './useClockValue';
 
-function subscribeToClock(onTick: () => void): () => void {
-  const intervalId = setInterval(onTick, DATE_CHECK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
-
-function getTodayStartMs(): number {
-  return startOfDay(Date.now()).getTime();
-}
+const CHECK_INTERVAL_MS = 10_000;
 
 /** Returns the start of the current day. The caller re-renders only when the date changes. */
 export function useToday(): Date {
-  return new Date(useSyncExternalStore(subscribeToClock, getTodayStartMs));
+  return new Date(useClockValue(CHECK_INTERVAL_MS, () => startOfDay(Date.now()).getTime()));
 }

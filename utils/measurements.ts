@@ -2,23 +2,18 @@ import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/c
 
 import type { Coordinates } from '@/types/geo';
 
-import { DEVICE_LOCALE } from './locale';
+import { oneDecimalFormatter } from './numberFormats';
 
 export const METERS_PER_KILOMETER = 1000;
 const COORDINATE_DECIMAL_COUNT = 5;
 const METER_ROUNDING_STEP = 10;
-
-const kilometerFormatter = new Intl.NumberFormat(DEVICE_LOCALE, {
-  minimumFractionDigits: 1,
-  maximumFractionDigits: 1,
-});
 
 /** "350 m", "3.6 km". */
 export function formatDistance(meters: number): string {
   const roundedMeters = Math.round(meters / METER_ROUNDING_STEP) * METER_ROUNDING_STEP;
   return roundedMeters < METERS_PER_KILOMETER
     ? `${roundedMeters} m`
-    : `${kilometerFormatter.format(meters / METERS_PER_KILOMETER)} km`;
+    : `${oneDecimalFormatter.format(meters / METERS_PER_KILOMETER)} km`;
 }
 
 /** "48 min", "2 h", "1 h 10 min". */

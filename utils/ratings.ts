@@ -1,10 +1,5 @@
-import { DEVICE_LOCALE } from './locale';
-
-const ratingFormatter = new Intl.NumberFormat(DEVICE_LOCALE, {
-  minimumFractionDigits: 1,
-  maximumFractionDigits: 1,
-});
+import { oneDecimalFormatter } from './numberFormats';
 
 export function formatRating(ratingAvg: number): string {
-  return ratingFormatter.format(ratingAvg);
+  return oneDecimalFormatter.format(ratingAvg);
 }

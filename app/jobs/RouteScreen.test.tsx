@@ -4,7 +4,7 @@ import { buildJob, getTimestamp, SITE } from '@/dev/fakes/server/records';
 import { getPositionNorthOfSite } from '@/dev/testing/jobFixtures';
 import { createPhoneWithJob, launchOnJobTab, openJob, openMap } from '@/dev/testing/jobScreens';
 import { pressControl } from '@/dev/testing/testPhone';
-import { queryKeys } from '@/services/queries/queryKeys';
+import { getRouteKey } from '@/services/queries/routeQueries';
 import type { Route } from '@/types/models';
 
 const ORIGIN = getPositionNorthOfSite(3500);
@@ -75,7 +75,7 @@ it('requests a new line when the worker leaves one that is older than 15 s', asy
   const { queryClient } = phone.getSession();
 
   act(() => {
-    queryClient.setQueryData([...queryKeys.routes, job.id], (route) => route, {
+    queryClient.setQueryData(getRouteKey(job.id), (route) => route, {
       updatedAt: Date.now() - 15_000,
     });
     phone.services.location.setPosition(OFF_ROUTE_POSITION);

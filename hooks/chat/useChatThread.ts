@@ -10,8 +10,12 @@ import { useEffect, useMemo } from 'react';
 import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { usePendingMessages } from '@/hooks/useOutboxEntries';
 import { useSession } from '@/hooks/useSession';
-import { getRefusedMessagesKey, removeOlderPages } from '@/services/queries/messageQueries';
-import { getThreadQuery } from '@/services/queries/threadQueries';
+import {
+  getRefusedMessagesKey,
+  getThreadQuery,
+  removeOlderPages,
+} from '@/services/queries/messageQueries';
+import { selectItems } from '@/services/queries/pagination';
 import type { Job, Message, Page } from '@/types/models';
 import { buildMessageRows, type MessageRow, type UnsentMessage } from '@/utils/messageRows';
 
@@ -23,8 +27,8 @@ export interface ChatThread {
   isOpen: boolean;
 }
 
-function selectOldestFirst({ pages }: InfiniteData<Page<Message>>): Message[] {
-  return pages.flatMap(({ items }) => items).reverse();
+function selectOldestFirst(thread: InfiniteData<Page<Message>>): Message[] {
+  return selectItems(thread).reverse();
 }
 
 function useMessages(jobId: string): UseInfiniteQueryResult<Message[]> {
@@ -33,7 +37,7 @@ function useMessages(jobId: string): UseInfiniteQueryResult<Message[]> {
   useEffect(() => () => removeOlderPages(queryClient, jobId), [queryClient, jobId]);
 
   return useInfiniteQuery({
-    ...getThreadQuery<Message[]>({ api, queryClient }, jobId),
+    ...getThreadQuery({ api, queryClient }, jobId),
     // Storing a socket event marks the thread as fresh, although earlier events may be missing.
     staleTime: 0,
     select: selectOldestFirst,

@@ -6,11 +6,12 @@ import {
 
 import { useSession } from '@/hooks/useSession';
 import { getPayoutsQuery } from '@/services/queries/earningsQueries';
+import { selectItems } from '@/services/queries/pagination';
 import type { Page, Payout } from '@/types/models';
 import { getPayoutRows, type PayoutRow } from '@/utils/payoutRows';
 
-function selectRows({ pages }: InfiniteData<Page<Payout>>): PayoutRow[] {
-  return getPayoutRows(pages.flatMap(({ items }) => items));
+function selectRows(payoutPages: InfiniteData<Page<Payout>>): PayoutRow[] {
+  return getPayoutRows(selectItems(payoutPages));
 }
 
 export function usePayoutRows(state: Payout['state']): UseInfiniteQueryResult<PayoutRow[]> {

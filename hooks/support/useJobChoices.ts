@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useSession } from '@/hooks/useSession';
 import { unwrapResult } from '@/services/api/apiClient';
 import { getCachedJob } from '@/services/queries/jobQueries';
-import { cursorPagination } from '@/services/queries/queryClient';
+import { cursorPagination, selectItems } from '@/services/queries/pagination';
 import { queryKeys } from '@/services/queries/queryKeys';
 import type { Page } from '@/types/models';
 import { summarizeJob, type JobSummary } from '@/utils/tickets';
@@ -28,7 +28,7 @@ export function useJobChoices(selectedJobId: string | null): JobChoices {
       return { items: items.map(summarizeJob), nextCursor };
     },
     ...cursorPagination,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: selectItems,
   });
 
   // A prefilled job is cached by the screen that opened the form, even when the list is not.

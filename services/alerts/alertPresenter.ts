@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices, SqlDatabase } from '@/services/appServices';
 import { isAppInForeground } from '@/services/appState';
 import { playOfferHaptic } from '@/services/haptics';
-import { getCachedWorker } from '@/services/queries/workerQueries';
+import { areAlertsSilenced } from '@/services/queries/workerQueries';
 import { markOfferAlertsWithdrawn, pruneAlertLog, recordAlert } from '@/services/storage/alertLog';
 import type { AlertPayload } from '@/types/alerts';
 
@@ -47,7 +47,7 @@ export function createAlertPresenter(options: PresenterOptions): AlertPresenter 
 
   async function presentAlert(alert: AlertPayload): Promise<void> {
     const isNew = await recordAlert(database, alert.id);
-    const isSilenced = getCachedWorker(queryClient)?.isAlertingEnabled === false;
+    const isSilenced = areAlertsSilenced(queryClient);
     if (!isNew || isStopped || (isSilenced && !ALWAYS_SHOWN_TYPES.includes(alert.type))) {
       return;
     }

@@ -1,10 +1,10 @@
 import { unwrapResult } from '@/services/api/apiClient';
 import type { PushGateway, Unsubscribe } from '@/services/appServices';
 import { getCachedCurrentJob, getCachedJob } from '@/services/queries/jobQueries';
+import { getThreadQuery } from '@/services/queries/messageQueries';
 import { watchOfferList } from '@/services/queries/offerQueries';
 import { watchQueryData, type QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
-import { getThreadQuery } from '@/services/queries/threadQueries';
 import type { WorkerSocket } from '@/services/realtime/workerSocket';
 import type { Job } from '@/types/models';
 

@@ -2,7 +2,7 @@ import type { LocationService, Unsubscribe } from '@/services/appServices';
 import { getCachedCurrentJob } from '@/services/queries/jobQueries';
 import { watchQueryData, type QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
-import { getRouteQuery } from '@/services/queries/routeQueries';
+import { getRouteKey, getRouteQuery } from '@/services/queries/routeQueries';
 import { canShowRoute } from '@/utils/jobState';
 
 import { readPosition } from './readPosition';
@@ -13,7 +13,7 @@ export function startRoutePrefetch(context: QueryContext, location: LocationServ
 
   async function prefetchRoute(): Promise<void> {
     const job = getCachedCurrentJob(queryClient);
-    if (!job || !canShowRoute(job) || queryClient.getQueryData([...queryKeys.routes, job.id])) {
+    if (!job || !canShowRoute(job) || queryClient.getQueryData(getRouteKey(job.id))) {
       return;
     }
     const position = await readPosition(location);

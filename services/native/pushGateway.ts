@@ -1,12 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import createClient from 'openapi-fetch';
 
+import { REQUEST_TIMEOUT_MS } from '@/services/api/apiClient';
 import type { PushGateway } from '@/services/appServices';
 import type { paths } from '@/types/api';
 
 import { getNotificationAlert, getNotificationSource } from './notificationPayload';
-
-const UPLOAD_TIMEOUT_MS = 15_000;
 
 interface PushGatewayOptions {
   apiUrl: string;
@@ -28,7 +27,7 @@ export function createPushGateway({
     const { response } = await client.PUT('/api/me/push-token', {
       headers: { Authorization: `Bearer ${sessionToken}` },
       body: { token: deviceToken.data, platform: deviceToken.type === 'ios' ? 'ios' : 'android' },
-      signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MS),
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
     if (!response.ok) throw new Error(`PUT /api/me/push-token returned status ${response.status}`);
   }

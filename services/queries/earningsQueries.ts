@@ -1,27 +1,15 @@
-import type {
-  InfiniteData,
-  QueryKey,
-  UseInfiniteQueryOptions,
-  UseQueryOptions,
-} from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { unwrapResult } from '@/services/api/apiClient';
 import type { Earnings, EarningsJob, Invoice, Page, Payout } from '@/types/models';
 import { getPeriodQuery, type Period } from '@/utils/earningsPeriods';
 
-import { cursorPagination, type QueryContext } from './queryClient';
+import { cursorPagination, type PagedQueryOptions } from './pagination';
+import type { QueryContext } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 /** Below the default, because each payout carries all of its invoices. */
 const PAYOUTS_PER_PAGE = 10;
-
-type PagedQueryOptions<Item> = UseInfiniteQueryOptions<
-  Page<Item>,
-  Error,
-  InfiniteData<Page<Item>>,
-  QueryKey,
-  string | null
->;
 
 export function getEarningsQuery({ api }: QueryContext, period: Period): UseQueryOptions<Earnings> {
   const query = getPeriodQuery(period);
@@ -34,7 +22,7 @@ export function getEarningsQuery({ api }: QueryContext, period: Period): UseQuer
 export function getEarningsJobsQuery(
   { api }: QueryContext,
   period: Period,
-): PagedQueryOptions<EarningsJob> {
+): PagedQueryOptions<Page<EarningsJob>> {
   const periodQuery = getPeriodQuery(period);
   return {
     queryKey: [...queryKeys.earnings, 'jobs', periodQuery],
@@ -49,7 +37,7 @@ export function getEarningsJobsQuery(
 export function getPayoutsQuery(
   { api }: QueryContext,
   state: Payout['state'],
-): PagedQueryOptions<Payout> {
+): PagedQueryOptions<Page<Payout>> {
   return {
     queryKey: [...queryKeys.payouts, state],
     queryFn({ pageParam }): Promise<Page<Payout>> {

@@ -1,4 +1,4 @@
-import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { unwrapResult } from '@/services/api/apiClient';
 import type { ApiSchemas, Job } from '@/types/models';
@@ -6,6 +6,7 @@ import { isJobActive } from '@/utils/jobState';
 
 import type { QueryContext } from './queryClient';
 import { queryKeys } from './queryKeys';
+import { getRouteKey } from './routeQueries';
 import { getCachedWorker, storeWorker } from './workerQueries';
 
 const KEYS_THAT_ASSIGNMENT_CHANGES = [
@@ -15,8 +16,12 @@ const KEYS_THAT_ASSIGNMENT_CHANGES = [
   queryKeys.payouts,
 ];
 
+function getJobKey(jobId: string): QueryKey {
+  return [...queryKeys.jobs, jobId];
+}
+
 export function getCachedJob(queryClient: QueryClient, jobId: string): Job | undefined {
-  return queryClient.getQueryData([...queryKeys.jobs, jobId]);
+  return queryClient.getQueryData(getJobKey(jobId));
 }
 
 export function getCachedCurrentJob(queryClient: QueryClient): Job | null {
@@ -44,9 +49,9 @@ export function storeJob(queryClient: QueryClient, receivedJob: ApiSchemas['Job'
   }
   const job = { ...receivedJob, clockOffsetMs: Date.parse(receivedJob.serverTime) - Date.now() };
   if (!isJobActive(job)) {
-    queryClient.removeQueries({ queryKey: [...queryKeys.routes, job.id] });
+    queryClient.removeQueries({ queryKey: getRouteKey(job.id) });
   }
-  queryClient.setQueryData([...queryKeys.jobs, job.id], job);
+  queryClient.setQueryData(getJobKey(job.id), job);
 
   const currentJob = getCachedCurrentJob(queryClient);
   const isCurrent = currentJob?.id === job.id;
@@ -66,7 +71,7 @@ export function patchCachedJob(
   jobId: string,
   getChanges: (job: Job) => Partial<Job>,
 ): void {
-  for (const queryKey of [[...queryKeys.jobs, jobId], queryKeys.currentJob]) {
+  for (const queryKey of [getJobKey(jobId), queryKeys.currentJob]) {
     queryClient.setQueryData<Job | null>(queryKey, (job) =>
       job?.id === jobId ? { ...job, ...getChanges(job) } : undefined,
     );
@@ -74,7 +79,7 @@ export function patchCachedJob(
 }
 
 export function invalidateJob(queryClient: QueryClient, jobId: string): void {
-  void queryClient.invalidateQueries({ queryKey: [...queryKeys.jobs, jobId] });
+  void queryClient.invalidateQueries({ queryKey: getJobKey(jobId) });
 }
 
 async function fetchJob({ api, queryClient }: QueryContext, jobId: string): Promise<Job> {
@@ -102,7 +107,7 @@ async function fetchCurrentJob(context: QueryContext): Promise<Job | null> {
 }
 
 export function getJobQuery(context: QueryContext, jobId: string): UseQueryOptions<Job> {
-  return { queryKey: [...queryKeys.jobs, jobId], queryFn: () => fetchJob(context, jobId) };
+  return { queryKey: getJobKey(jobId), queryFn: () => fetchJob(context, jobId) };
 }
 
 /** The active job. Once it ends it stays current, to show how it ended, until it is dismissed. */

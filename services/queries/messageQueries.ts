@@ -1,14 +1,17 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { unwrapResult } from '@/services/api/apiClient';
 import type { Message, Page } from '@/types/models';
 import type { UnsentMessage } from '@/utils/messageRows';
 
 import { invalidateJob } from './jobQueries';
+import { cursorPagination, type PagedQueryOptions } from './pagination';
+import type { QueryContext } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 type Thread = InfiniteData<Page<Message>>;
 
-export function getThreadKey(jobId: string): QueryKey {
+function getThreadKey(jobId: string): QueryKey {
   return [...queryKeys.messages, jobId];
 }
 
@@ -19,6 +22,20 @@ export function getDraftKey(threadId: string): QueryKey {
 
 export function getRefusedMessagesKey(jobId: string): QueryKey {
   return [...queryKeys.messages, 'refused', jobId];
+}
+
+export function getThreadQuery(
+  { api }: QueryContext,
+  jobId: string,
+): PagedQueryOptions<Page<Message>> {
+  return {
+    queryKey: getThreadKey(jobId),
+    queryFn({ pageParam }) {
+      const params = { path: { id: jobId }, query: { cursor: pageParam ?? undefined } };
+      return unwrapResult(api.GET('/api/jobs/{id}/messages', { params }));
+    },
+    ...cursorPagination,
+  };
 }
 
 /** Adds `message` to its cached thread, once, although its ack and its event both deliver it. */

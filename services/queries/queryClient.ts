@@ -2,7 +2,6 @@ import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import type { Unsubscribe } from '@/services/appServices';
-import type { Page } from '@/types/models';
 
 const STALE_TIME_MS = 30_000;
 
@@ -11,13 +10,6 @@ export interface QueryContext {
   api: ApiClient;
   queryClient: QueryClient;
 }
-
-/** Spread into `infiniteQueryOptions`, and pass `cursor: pageParam ?? undefined`. */
-export const cursorPagination = {
-  initialPageParam: null as string | null,
-  getNextPageParam: (lastPage: Pick<Page<unknown>, 'nextCursor'>): string | null =>
-    lastPage.nextCursor,
-};
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

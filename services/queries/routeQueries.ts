@@ -1,4 +1,4 @@
-import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import { skipToken, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
 
 import { unwrapResult, type ApiClient } from '@/services/api/apiClient';
 import type { Coordinates } from '@/types/geo';
@@ -19,14 +19,18 @@ async function fetchRoute(
   return { ...route, origin };
 }
 
-/** The key omits `position`, so a job has one cached line, which storeJob erases when it ends. */
+/** The key omits the position, so a job has one cached route, which storeJob erases when it ends. */
+export function getRouteKey(jobId: string): QueryKey {
+  return [...queryKeys.routes, jobId];
+}
+
 export function getRouteQuery(
   { api }: QueryContext,
   jobId: string,
   position: Coordinates | null,
 ): UseQueryOptions<PlannedRoute> {
   return {
-    queryKey: [...queryKeys.routes, jobId],
+    queryKey: getRouteKey(jobId),
     queryFn: position === null ? skipToken : () => fetchRoute(api, jobId, position),
   };
 }

@@ -5,7 +5,7 @@ import type { AppServices, NotificationService, Unsubscribe } from '@/services/a
 import { getCachedCurrentJob } from '@/services/queries/jobQueries';
 import { watchQueryData } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
-import { getCachedWorker } from '@/services/queries/workerQueries';
+import { areAlertsSilenced } from '@/services/queries/workerQueries';
 import { isJobRunning } from '@/utils/jobState';
 import { getPaidTimeEndMs, PAID_TIME_WARNING_MINUTES } from '@/utils/paidTime';
 
@@ -38,7 +38,7 @@ async function updateReminder(
   { minutesBeforeEnd, ...content }: Reminder,
 ): Promise<void> {
   const job = getCachedCurrentJob(queryClient);
-  const isSilenced = getCachedWorker(queryClient)?.isAlertingEnabled === false;
+  const isSilenced = areAlertsSilenced(queryClient);
   if (job === null || !isJobRunning(job) || isSilenced) {
     await notifications.cancelNotification(content.id);
     return;
