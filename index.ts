@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import { createAppRuntime } from '@/app/createAppRuntime';
+import { createAppRuntime } from '@/app/runtime/createAppRuntime';
 import { getApiUrl } from '@/services/native/apiUrl';
 import { createNativeServices } from '@/services/native/createNativeServices';
 

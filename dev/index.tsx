@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
-import { createAppRuntime } from '@/app/createAppRuntime';
+import { createAppRuntime } from '@/app/runtime/createAppRuntime';
 import type { AppServices } from '@/services/appServices';
 
 import type * as BrowserModule from './browser/createBrowserServices';

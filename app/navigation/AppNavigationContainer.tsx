@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import { dismissAlertToasts } from '@/app/alertToasts';
+import { dismissAlertToasts } from '@/app/runtime/alertToasts';
 import { colors, tones } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppRuntime';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app/App';
-import { createAppRuntime } from '@/app/createAppRuntime';
+import { createAppRuntime } from '@/app/runtime/createAppRuntime';
 import type { AppRuntime } from '@/hooks/useAppRuntime';
 import type { SessionManager } from '@/services/session/sessionManager';
 import type { WorkerSession } from '@/services/session/workerSession';

@@ -22,7 +22,7 @@ interface SocketConnection {
   socket: WorkerSocket;
   statusStore: StoreApi<SocketStatus>;
   /** Opens a new connection at once, without waiting for the backoff delay. */
-  reconnect(): void;
+  reconnectSocket(): void;
   /** Reconnects unless the socket is live. Resolves once the attempt has succeeded or failed. */
   ensureConnection(): Promise<void>;
   close(): void;
@@ -39,7 +39,8 @@ function waitForAttempt(statusStore: StoreApi<SocketStatus>): Promise<void> {
   });
 }
 
-export function openWorkerSocket({
+/** The caller adds its listeners, then calls `socket.connect()`. */
+export function createWorkerSocket({
   apiUrl,
   token,
   onUnauthorized,
@@ -48,6 +49,7 @@ export function openWorkerSocket({
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
+    autoConnect: false,
   });
   const statusStore = createStore<SocketStatus>(() => 'connecting');
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -58,7 +60,7 @@ export function openWorkerSocket({
     lastActivityMs = Date.now();
   }
 
-  function reconnect(): void {
+  function reconnectSocket(): void {
     // A background task can outlive its session.
     if (isClosed) {
       return;
@@ -93,11 +95,11 @@ export function openWorkerSocket({
   return {
     socket,
     statusStore,
-    reconnect,
+    reconnectSocket,
     async ensureConnection() {
       // Socket.IO's timeouts and retries use timers, which pause while the app is suspended.
       if (statusStore.getState() === 'disconnected' || Date.now() - lastActivityMs > MAX_IDLE_MS) {
-        reconnect();
+        reconnectSocket();
       }
       if (statusStore.getState() === 'connecting') {
         await waitForAttempt(statusStore);

@@ -1,38 +1,29 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { buildRejectionAlert } from '@/services/alerts/alertPayloads';
 import {
   createAlertPresenter,
   type AlertObserver,
   type AlertPresenter,
 } from '@/services/alerts/alertPresenter';
-import { watchAlertSources } from '@/services/alerts/alertSources';
 import { registerForPushes } from '@/services/alerts/pushRegistration';
 import { createApiClient, type NetworkObserver } from '@/services/api/apiClient';
 import type { AppServices, SqlDatabase } from '@/services/appServices';
-import { isAppInForeground } from '@/services/appState';
 import { startLocationReporter, type LocationReporter } from '@/services/location/locationReporter';
-import { startRoutePrefetch } from '@/services/location/routePrefetch';
-import { sendChatMessage, type PendingMessage } from '@/services/outbox/chatMessages';
-import { openOutbox, type Outbox } from '@/services/outbox/outbox';
-import { sendStatusChange, type StatusChange } from '@/services/outbox/statusChanges';
-import { startEarningsPrefetch } from '@/services/queries/earningsPrefetch';
-import { storeRefusedMessage } from '@/services/queries/messageQueries';
-import { scheduleOfferExpiry } from '@/services/queries/offerQueries';
+import type { PendingMessage } from '@/services/outbox/chatMessages';
+import type { Outbox } from '@/services/outbox/outbox';
+import type { StatusChange } from '@/services/outbox/statusChanges';
 import { createQueryClient, type QueryContext } from '@/services/queries/queryClient';
-import { syncCacheWithSocket } from '@/services/realtime/cacheSync';
 import {
-  openWorkerSocket,
+  createWorkerSocket,
   type SocketStatus,
   type WorkerSocket,
 } from '@/services/realtime/workerSocket';
-import { startPaidTimeReminders } from '@/services/reminders/paidTimeReminders';
 import { persistQueries, restoreQueries } from '@/services/storage/queryPersistence';
 
-export interface SessionObserver extends NetworkObserver, AlertObserver {
-  onStatusChangeRejected(change: StatusChange, error: unknown): void;
-  onMessageRejected(message: PendingMessage, error: unknown): void;
-}
+import { openChatOutbox, openStatusOutbox, type OutboxObserver } from './sessionOutboxes';
+import { startSessionWatchers } from './sessionWatchers';
+
+export type SessionObserver = NetworkObserver & AlertObserver & OutboxObserver;
 
 interface SessionOptions {
   services: AppServices;
@@ -54,7 +45,7 @@ export interface WorkerSession extends QueryContext {
   alertPresenter: AlertPresenter;
   statusOutbox: Outbox<StatusChange>;
   chatOutbox: Outbox<PendingMessage>;
-  /** Connects, sends the position and what is waiting, and refetches what is on screen. */
+  /** Connects, uploads the position, flushes the outboxes and refetches the active queries. */
   synchronize(): void;
   reconnectSocket(): void;
   ensureSocketConnection(): Promise<void>;
@@ -70,53 +61,26 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
   await restoreQueries(database, queryClient);
   const stopPersisting = persistQueries(database, queryClient, crashReporter.reportError);
 
-  // Two queues, so that a stuck message never blocks a job.
-  const statusOutbox = await openOutbox<StatusChange>({
-    queueName: 'status',
-    database,
-    sendEntry: (change) => sendStatusChange({ api, queryClient }, change),
-    onRejected(change, error) {
-      void queryClient.invalidateQueries();
-      observer.onStatusChangeRejected(change, error);
-      // Nobody sees the observer's toast during a background flush.
-      if (!isAppInForeground()) {
-        alertPresenter.raiseAlert(buildRejectionAlert(change, error));
-      }
-    },
-  });
-  const chatOutbox = await openOutbox<PendingMessage>({
-    queueName: 'chat',
-    database,
-    sendEntry: (message) => sendChatMessage(socket, queryClient, message),
-    onRejected(message, error) {
-      storeRefusedMessage(queryClient, message);
-      observer.onMessageRejected(message, error);
-    },
-  });
+  const connection = createWorkerSocket({ apiUrl, token, onUnauthorized });
+  const { socket } = connection;
+  const alertPresenter = createAlertPresenter({ services, database, queryClient, observer });
+  const context = { services, database, observer, api, queryClient, socket, alertPresenter };
+  const statusOutbox = await openStatusOutbox(context);
+  const chatOutbox = await openChatOutbox(context);
 
   function flushOutboxes(): void {
     statusOutbox.requestFlush();
     chatOutbox.requestFlush();
   }
 
-  const connection = openWorkerSocket({ apiUrl, token, onUnauthorized });
-  const { socket } = connection;
-  const alertPresenter = createAlertPresenter({ services, database, queryClient, observer });
-  const stopWatchingAlerts = watchAlertSources(
-    { api, queryClient, socket, pushGateway },
-    alertPresenter,
-  );
-  const stopOfferExpiry = scheduleOfferExpiry(queryClient);
-  const stopReminders = startPaidTimeReminders(queryClient, services);
-  const stopRoutePrefetch = startRoutePrefetch({ api, queryClient }, services.location);
+  const stopWatchers = startSessionWatchers(context);
   const locationReporter = startLocationReporter({ services, api, queryClient, statusOutbox });
+  socket.on('connect', flushOutboxes);
+  socket.connect();
+  statusOutbox.requestFlush();
   registerForPushes(pushGateway, socket, token);
   // It runs while offline too, because it also sends a queued go-offline.
   backgroundTasks.startPeriodicTask().catch(crashReporter.reportError);
-  syncCacheWithSocket({ api, queryClient }, socket);
-  const stopEarningsPrefetch = startEarningsPrefetch({ api, queryClient }, socket);
-  socket.on('connect', flushOutboxes);
-  statusOutbox.requestFlush();
 
   return {
     token,
@@ -128,7 +92,7 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
     locationReporter,
     alertPresenter,
     socketStatusStore: connection.statusStore,
-    reconnectSocket: connection.reconnect,
+    reconnectSocket: connection.reconnectSocket,
     ensureSocketConnection: connection.ensureConnection,
     synchronize() {
       void connection.ensureConnection();
@@ -141,11 +105,7 @@ export async function openWorkerSession(options: SessionOptions): Promise<Worker
       chatOutbox.stop();
       locationReporter.stop();
       alertPresenter.stop();
-      stopWatchingAlerts();
-      stopOfferExpiry();
-      stopReminders();
-      stopRoutePrefetch();
-      stopEarningsPrefetch();
+      stopWatchers();
       connection.close();
       stopPersisting();
     },

@@ -1,18 +1,17 @@
 import { unwrapResult } from '@/services/api/apiClient';
 import type { Unsubscribe } from '@/services/appServices';
-import type { WorkerSocket } from '@/services/realtime/workerSocket';
-import type { Invoice } from '@/types/models';
-import { getPeriod } from '@/utils/earningsPeriods';
-
 import {
   getEarningsJobsQuery,
   getEarningsQuery,
   getInvoiceQuery,
   getPayoutsQuery,
-} from './earningsQueries';
-import { getCachedCurrentJob, storeJob } from './jobQueries';
-import { watchQueryData, type QueryContext } from './queryClient';
-import { queryKeys } from './queryKeys';
+} from '@/services/queries/earningsQueries';
+import { getCachedCurrentJob, storeJob } from '@/services/queries/jobQueries';
+import { watchQueryData, type QueryContext } from '@/services/queries/queryClient';
+import { queryKeys } from '@/services/queries/queryKeys';
+import type { WorkerSocket } from '@/services/realtime/workerSocket';
+import type { Invoice } from '@/types/models';
+import { getPeriod } from '@/utils/earningsPeriods';
 
 const RECENT_INVOICE_COUNT = 20;
 

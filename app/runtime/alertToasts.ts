@@ -1,9 +1,8 @@
+import { isAlertTargetVisible, openAlertTarget } from '@/app/navigation/alertNavigation';
 import { getCachedJob } from '@/services/queries/jobQueries';
 import { useSessionStore } from '@/stores/sessionStore';
 import { dismissToasts, showToast, type ToastContent } from '@/stores/toastStore';
 import type { AlertPayload } from '@/types/alerts';
-
-import { isAlertTargetVisible, openAlertTarget } from './navigation/alertNavigation';
 
 const MAX_REASON_LENGTH = 120;
 

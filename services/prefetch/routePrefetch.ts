@@ -1,11 +1,10 @@
 import type { LocationService, Unsubscribe } from '@/services/appServices';
+import { readPosition } from '@/services/location/readPosition';
 import { getCachedCurrentJob } from '@/services/queries/jobQueries';
 import { watchQueryData, type QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
 import { getRouteKey, getRouteQuery } from '@/services/queries/routeQueries';
 import { canShowRoute } from '@/utils/jobState';
-
-import { readPosition } from './readPosition';
 
 /** Caches an accepted job's route, for a worker who loses the signal before opening the map. */
 export function startRoutePrefetch(context: QueryContext, location: LocationService): Unsubscribe {
