@@ -117,7 +117,7 @@ it('follows the worker after Recenter', async () => {
 
 it('shows the line after a relaunch without a signal, although the map was never opened', async () => {
   const { phone } = await openJobWithRoadRoute();
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain('routeType'));
+  await phone.waitUntilStored('routeType');
   phone.setSignal(false);
 
   await phone.launchApp();
@@ -197,7 +197,7 @@ it('returns to the Job tab when the job is locked', async () => {
 
 it('erases the line from SQLite when the job ends while the map is open', async () => {
   const { job, phone } = await openRoadRoute();
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain('routeType'));
+  await phone.waitUntilStored('routeType');
 
   phone.server.publishJob(job, { state: 'cancelled', cancelledBy: 'customer' });
   await screen.findByText('Tessa cancelled this job');

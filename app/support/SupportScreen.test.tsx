@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildJob, buildMessage, buildTicket } from '@/dev/fakes/server/records';
+import { buildAgentReply, buildJob, buildTicket } from '@/dev/fakes/server/records';
 import { dropNextReply } from '@/dev/testing/replyInterception';
 import { launchTestApp, pressControl } from '@/dev/testing/testPhone';
 import { sendText } from '@/dev/testing/threadScreens';
@@ -92,11 +92,7 @@ describe('ticket', () => {
     const ticket = buildTicket();
     const { server } = await launchOnTicket(ticket);
 
-    ticket.messages.push({
-      ...buildMessage({ body: 'On it' }),
-      ticketId: ticket.id,
-      author: 'agent',
-    });
+    ticket.messages.push(buildAgentReply(ticket.id, { body: 'On it' }));
     server.io.emit('ticket:update', { ticketId: ticket.id });
 
     expect(await screen.findByLabelText(/^Support: On it/)).toBeOnTheScreen();

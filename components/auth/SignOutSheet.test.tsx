@@ -29,7 +29,7 @@ it('revokes the session on the backend', async () => {
 
 it("erases the worker's data from the phone", async () => {
   const phone = await openProfile({ worker: buildWorker({ email: 'sam@example.com' }) });
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain('sam@example.com'));
+  await phone.waitUntilStored('sam@example.com');
 
   await confirmSignOut();
 

@@ -31,6 +31,8 @@ export interface TestPhone {
   setAppState(appState: AppStateStatus): void;
   /** Every row of every SQLite table, as JSON. */
   dumpDatabase(): Promise<string>;
+  /** Resolves once SQLite holds `text`. */
+  waitUntilStored(text: string): Promise<void>;
 }
 
 const cleanupCallbacks: (() => Promise<void>)[] = [];
@@ -114,6 +116,8 @@ export async function createTestPhone(serverState: Partial<ServerState> = {}): P
       return runtime.sessionManager;
     },
     dumpDatabase: () => dumpDatabase(services),
+    waitUntilStored: (text) =>
+      waitFor(async () => expect(await dumpDatabase(services)).toContain(text)),
     async launchHeadless() {
       await startRuntime();
     },

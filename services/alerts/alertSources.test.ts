@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import {
+  buildAgentReply,
   buildJob,
   buildMessage,
   buildOffer,
@@ -222,14 +223,7 @@ it('alerts for a chat message that was sent while the socket was down', async ()
 
 it("alerts for an agent's reply to a ticket", async () => {
   const ticket = buildTicket();
-  ticket.messages.push({
-    id: 'reply-1',
-    ticketId: ticket.id,
-    clientId: 'client-1',
-    author: 'agent',
-    body: 'On it.',
-    createdAt: getTimestamp(),
-  });
+  ticket.messages.push(buildAgentReply(ticket.id, { id: 'reply-1' }));
   const phone = await launchOnlineSession({ tickets: [ticket] });
 
   phone.server.io.emit('ticket:update', { ticketId: ticket.id });

@@ -18,10 +18,6 @@ function buildServerState({ job, invoice }: InvoicedJob) {
   };
 }
 
-async function waitForStoredText(phone: TestPhone, text: string) {
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain(text));
-}
-
 /** The paid payouts are the last query that a prefetch loads. */
 async function waitForPrefetch(phone: TestPhone) {
   const { queryClient } = phone.getSession();
@@ -54,7 +50,7 @@ it('shows the invoice of a job that the back office completed, offline', async (
   await waitForPrefetch(phone);
   Object.assign(phone.server.state, buildServerState(invoicedJob));
   phone.server.publishJob(invoicedJob.job, { state: 'completed' });
-  await waitForStoredText(phone, 'Acme Services');
+  await phone.waitUntilStored('Acme Services');
 
   await openInvoiceOffline(phone);
 

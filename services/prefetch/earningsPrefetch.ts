@@ -13,6 +13,8 @@ import type { WorkerSocket } from '@/services/realtime/workerSocket';
 import type { Invoice } from '@/types/models';
 import { getPeriod } from '@/utils/earningsPeriods';
 
+import { schedulePrefetch } from './schedulePrefetch';
+
 const RECENT_INVOICE_COUNT = 20;
 
 /** Only an invoice's `payoutState` changes, so a cached one is refetched only when that differs. */
@@ -33,7 +35,7 @@ async function prefetchRecentInvoices(context: QueryContext): Promise<void> {
   }
 }
 
-/** Sends one request at a time, so that it never crowds out an Accept on a slow connection. */
+/** Sends one request at a time, so that it never delays an Accept on a slow connection. */
 async function prefetchEarnings(context: QueryContext): Promise<void> {
   const { queryClient } = context;
   for (const unit of ['week', 'day', 'month'] as const) {
@@ -47,25 +49,13 @@ async function prefetchEarnings(context: QueryContext): Promise<void> {
 
 /**
  * Caches the current periods, the payouts and the recent invoices for offline use: on the first
- * connection and after each completed job. A failed run is repeated on the next connection.
+ * connection and after each completed job.
  */
 export function startEarningsPrefetch(context: QueryContext, socket: WorkerSocket): Unsubscribe {
   const { queryClient } = context;
-  let isPrefetchDue = true;
+  const runPrefetch = schedulePrefetch(socket, () => prefetchEarnings(context));
   let previousJobState = getCachedCurrentJob(queryClient)?.state;
 
-  function runPrefetch(): void {
-    isPrefetchDue = false;
-    prefetchEarnings(context).catch(() => {
-      isPrefetchDue = true;
-    });
-  }
-
-  socket.on('connect', () => {
-    if (isPrefetchDue) {
-      runPrefetch();
-    }
-  });
   return watchQueryData(queryClient, queryKeys.currentJob, () => {
     const jobState = getCachedCurrentJob(queryClient)?.state;
     if (jobState === 'completed' && previousJobState !== 'completed') {

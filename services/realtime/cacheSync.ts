@@ -3,7 +3,11 @@ import { storeMessage } from '@/services/queries/messageQueries';
 import { closeOffer, getOfferListQuery, storeOffer } from '@/services/queries/offerQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
 import { queryKeys } from '@/services/queries/queryKeys';
-import { refreshTickets } from '@/services/queries/ticketQueries';
+import {
+  getTicketListQuery,
+  getTicketQuery,
+  refreshTickets,
+} from '@/services/queries/ticketQueries';
 
 import type { WorkerSocket } from './workerSocket';
 
@@ -36,7 +40,12 @@ export function syncCacheWithSocket(context: QueryContext, socket: WorkerSocket)
   socket.on('offer:new', (offer) => storeOffer(queryClient, offer));
   socket.on('offer:taken', ({ jobId }) => closeOffer(queryClient, jobId, 'taken'));
   socket.on('job:update', (job) => storeJob(queryClient, job));
-  socket.on('ticket:update', () => void refreshTickets(queryClient));
+  socket.on('ticket:update', async ({ ticketId }) => {
+    await refreshTickets(queryClient);
+    // These keep the change readable offline when no ticket screen is mounted.
+    await queryClient.prefetchInfiniteQuery(getTicketListQuery(context));
+    await queryClient.prefetchQuery(getTicketQuery(context, ticketId));
+  });
   socket.on('chat:message', (message) => {
     storeMessage(queryClient, message);
     if (message.author === 'customer') {

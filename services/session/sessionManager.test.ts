@@ -60,13 +60,13 @@ it('restores the session once a locked database file becomes readable', async ()
 it("stores the active job's street for offline use", async () => {
   const phone = await launchTestApp({ jobs: [buildJob()] });
 
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain(STREET));
+  await phone.waitUntilStored(STREET);
 });
 
 it("erases the job's street from SQLite when the job ends", async () => {
   const job = buildJob();
   const phone = await launchTestApp({ jobs: [job] });
-  await waitFor(async () => expect(await phone.dumpDatabase()).toContain(STREET));
+  await phone.waitUntilStored(STREET);
 
   phone.server.publishJob(job, { state: 'cancelled' });
 

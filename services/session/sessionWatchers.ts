@@ -3,6 +3,7 @@ import { watchAlertSources } from '@/services/alerts/alertSources';
 import type { AppServices, Unsubscribe } from '@/services/appServices';
 import { startEarningsPrefetch } from '@/services/prefetch/earningsPrefetch';
 import { startRoutePrefetch } from '@/services/prefetch/routePrefetch';
+import { startTicketPrefetch } from '@/services/prefetch/ticketPrefetch';
 import { scheduleOfferExpiry } from '@/services/queries/offerQueries';
 import type { QueryContext } from '@/services/queries/queryClient';
 import { syncCacheWithSocket } from '@/services/realtime/cacheSync';
@@ -25,6 +26,7 @@ export function startSessionWatchers(context: WatcherContext): Unsubscribe {
   // Listeners run in this order. Alerts read the cache before it changes, and prefetches after.
   const stopWatchingAlerts = watchAlertSources({ ...context, pushGateway }, alertPresenter);
   syncCacheWithSocket(context, socket);
+  startTicketPrefetch(context, socket);
   const subscriptions = [
     stopWatchingAlerts,
     scheduleOfferExpiry(queryClient),

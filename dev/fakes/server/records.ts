@@ -7,6 +7,7 @@ import type {
   Invoice,
   Message,
   TicketDetail,
+  TicketMessage,
   Worker,
 } from '@/types/models';
 
@@ -182,6 +183,21 @@ export function buildTicket(overrides: Partial<TicketDetail> = {}): TicketDetail
     state: 'open',
     createdAt: getTimestamp(),
     messages: [],
+    ...overrides,
+  };
+}
+
+export function buildAgentReply(
+  ticketId: string,
+  overrides: Partial<TicketMessage> = {},
+): TicketMessage {
+  return {
+    id: randomUUID(),
+    ticketId,
+    clientId: randomUUID(),
+    author: 'agent',
+    body: 'Switch off the main breaker.',
+    createdAt: getTimestamp(),
     ...overrides,
   };
 }
