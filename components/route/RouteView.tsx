@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +34,8 @@ export function RouteView({ job }: { job: RoutableJob }): ReactElement {
   const handleTilesLoaded = useCallback(() => setHasTiles(true), []);
   const isFollowing = cameraMode === 'follow';
   const paddingTop = insets.top + spacing.sm;
+  // Deactivation rejects on Android once the activity has been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={styles.screen}>
