@@ -4,7 +4,7 @@ import type { ApiClient } from '@/services/api/apiClient';
 import type { AppServices } from '@/services/appServices';
 import type { SessionManager } from '@/services/session/sessionManager';
 
-/** What lives as long as the process, signed in or not. */
+/** The process-wide dependencies, which exist with or without a session. */
 export interface AppRuntime {
   services: AppServices;
   /** For the routes that need no session token. */

@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 /**
  * Invalidates the queries under `queryKey`, a constant, whenever the screen gains focus. It is for
  * data that changes without a socket event: a payout being paid, or a new rating.
- * Returns the same invalidation for pull to refresh, so that related queries stay in agreement.
+ * Returns the same invalidation for pull to refresh, so that related queries stay consistent.
  */
 export function useRefetchOnFocus(queryKey: QueryKey): () => Promise<void> {
   const queryClient = useQueryClient();

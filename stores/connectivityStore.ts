@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 interface ConnectivityState {
-  /** The latest evidence, from NetInfo or from a request. It never blocks a request. */
+  /** The latest report, from NetInfo or from a request. It never blocks a request. */
   isConnected: boolean;
   slowRequestCount: number;
 }

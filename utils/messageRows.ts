@@ -23,7 +23,7 @@ function buildSentRows(messages: SentMessage[], hasOlderMessages: boolean): Mess
   return [...messages]
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
     .map(({ author, clientId, body, createdAt }, index, sortedMessages) => {
-      const previous = sortedMessages[index - 1];
+      const previousMessage = sortedMessages[index - 1];
       return {
         // A client id is unique per author only.
         key: `${author}:${clientId}`,
@@ -31,7 +31,9 @@ function buildSentRows(messages: SentMessage[], hasOlderMessages: boolean): Mess
         isOwn: author === 'worker',
         status: 'sent',
         createdAt,
-        isFirstOfDay: previous ? !isSameDay(previous.createdAt, createdAt) : !hasOlderMessages,
+        isFirstOfDay: previousMessage
+          ? !isSameDay(previousMessage.createdAt, createdAt)
+          : !hasOlderMessages,
       };
     });
 }

@@ -4,7 +4,7 @@ import { formatDistance, METERS_PER_KILOMETER } from './measurements';
 
 const DELAYED_START_THRESHOLD_MS = 3_600_000;
 
-// The backend rounds to this step, so a site next door arrives as 0.
+// The backend rounds to this step, so `distanceKm` is 0 for a site within 50 m.
 const MIN_DISTANCE_KM = 0.1;
 
 export function formatOfferDistance({ distanceKm }: Pick<Offer, 'distanceKm'>): string {

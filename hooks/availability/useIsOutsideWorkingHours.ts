@@ -1,4 +1,4 @@
-import { useNow } from '@/hooks/useNow';
+import { useClockValue } from '@/hooks/useClockValue';
 import { isOutsideWorkingHours } from '@/utils/workingHours';
 
 import { useAvailability } from './useAvailability';
@@ -8,6 +8,8 @@ const CLOCK_INTERVAL_MS = 15_000;
 /** False until the availability has loaded. */
 export function useIsOutsideWorkingHours(): boolean {
   const { data: availability } = useAvailability();
-  const nowMs = useNow(CLOCK_INTERVAL_MS);
-  return availability !== undefined && isOutsideWorkingHours(availability, new Date(nowMs));
+  return useClockValue(
+    CLOCK_INTERVAL_MS,
+    () => availability !== undefined && isOutsideWorkingHours(availability, new Date()),
+  );
 }

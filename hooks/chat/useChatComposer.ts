@@ -30,9 +30,9 @@ export function useChatComposer(jobId: string): ChatComposerState {
     setText,
     sendDraft: () => void submitDraft(enqueueMessage).catch(showErrorToast),
     sendQuickReply(body) {
-      const previous = lastQuickReply.current;
+      const previousReply = lastQuickReply.current;
       const isDoubleTap =
-        previous.body === body && Date.now() - previous.sentAtMs < DOUBLE_TAP_WINDOW_MS;
+        previousReply.body === body && Date.now() - previousReply.sentAtMs < DOUBLE_TAP_WINDOW_MS;
       if (!isDoubleTap) {
         lastQuickReply.current = { body, sentAtMs: Date.now() };
         enqueueMessage({ clientId: randomUUID(), body }).catch(showErrorToast);

@@ -31,7 +31,7 @@ export function useOfferResponse(offer: Offer): OfferResponse {
   const params = { path: { id: offer.id } };
   const mutationKey = [...queryKeys.offers, offer.id];
 
-  const acceptance = useMutation({
+  const acceptMutation = useMutation({
     mutationKey,
     async mutationFn() {
       await statusOutbox.flush();
@@ -55,7 +55,7 @@ export function useOfferResponse(offer: Offer): OfferResponse {
     },
   });
 
-  const decline = useMutation({
+  const declineMutation = useMutation({
     mutationKey,
     mutationFn: () => unwrapResult(api.POST('/api/offers/{id}/decline', { params })),
     onSuccess: (declinedOffer) => storeOffer(queryClient, declinedOffer),
@@ -71,30 +71,34 @@ export function useOfferResponse(offer: Offer): OfferResponse {
     if (currentJob?.id === offer.jobId) {
       return isJobActive(currentJob) ? 'assigned' : 'accepted';
     }
-    if (offer.response === 'expired' && isRetryableError(acceptance.error) && isAssignmentUnknown) {
+    if (
+      offer.response === 'expired' &&
+      isRetryableError(acceptMutation.error) &&
+      isAssignmentUnknown
+    ) {
       return 'unconfirmed';
     }
     // An accept that is in flight at the deadline may still win.
-    return acceptance.isPending && offer.response !== 'taken' ? 'pending' : offer.response;
+    return acceptMutation.isPending && offer.response !== 'taken' ? 'pending' : offer.response;
   }
 
   return {
     state: getState(),
-    isAccepting: acceptance.isPending,
-    isDeclining: decline.isPending,
+    isAccepting: acceptMutation.isPending,
+    isDeclining: declineMutation.isPending,
     errorMessage:
-      (acceptance.error && getErrorMessage(acceptance.error, 'accept this job')) ??
-      (decline.error && getErrorMessage(decline.error, 'decline this offer')),
+      (acceptMutation.error && getErrorMessage(acceptMutation.error, 'accept this job')) ??
+      (declineMutation.error && getErrorMessage(declineMutation.error, 'decline this offer')),
     acceptOffer() {
       if (!isResponding()) {
-        decline.reset();
-        acceptance.mutate();
+        declineMutation.reset();
+        acceptMutation.mutate();
       }
     },
     declineOffer(onDeclined) {
       if (!isResponding()) {
-        acceptance.reset();
-        decline.mutate(undefined, { onSuccess: onDeclined });
+        acceptMutation.reset();
+        declineMutation.mutate(undefined, { onSuccess: onDeclined });
       }
     },
   };

@@ -22,7 +22,7 @@ interface ProfileForm {
 /** With `field`, only that field is sent. */
 export function useProfileForm(field?: keyof ProfileFormValues): ProfileForm {
   const { name, skills, radiusKm } = useWorker();
-  const update = useUpdateProfile();
+  const mutation = useUpdateProfile();
   const { control, formState, handleSubmit } = useForm<ProfileFormValues>({
     resolver: joiResolver(profileSchema),
     defaultValues: { name, skills, radiusKm },
@@ -30,12 +30,12 @@ export function useProfileForm(field?: keyof ProfileFormValues): ProfileForm {
 
   return {
     control,
-    hasChanges: formState.isDirty && !update.isSuccess,
-    isSaving: update.isPending,
-    isSaved: update.isSuccess,
-    errorMessage: update.error && getErrorMessage(update.error, 'save your profile'),
+    hasChanges: formState.isDirty && !mutation.isSuccess,
+    isSaving: mutation.isPending,
+    isSaved: mutation.isSuccess,
+    errorMessage: mutation.error && getErrorMessage(mutation.error, 'save your profile'),
     saveProfile: handleSubmit((values) =>
-      update.mutate(field === undefined ? values : { [field]: values[field] }, {
+      mutation.mutate(field === undefined ? values : { [field]: values[field] }, {
         onSuccess: playSuccessHaptic,
         onError: playErrorHaptic,
       }),

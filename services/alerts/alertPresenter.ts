@@ -38,7 +38,7 @@ export function createAlertPresenter(options: PresenterOptions): AlertPresenter 
   let lastOperation = pruneAlertLog(database).catch(crashReporter.reportError);
   let isStopped = false;
 
-  // Operations run in order, so that a withdrawal never overtakes the alert that it withdraws.
+  // Operations run in order, so that a withdrawal never runs before the alert that it withdraws.
   function enqueueOperation(operation: () => Promise<void>): void {
     lastOperation = lastOperation
       .then(() => (isStopped ? undefined : operation()))

@@ -31,7 +31,7 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'timeout');
 }
 
-/** True when the backend did not judge the request, so the same request may succeed later. */
+/** True for a transient failure, after which the same request may succeed later. */
 export function isRetryableError(error: unknown): boolean {
   // The status covers a code that a newer backend sends and this build does not know.
   const status = error instanceof ApiError ? (error.problem?.status ?? 0) : 0;

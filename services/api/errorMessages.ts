@@ -45,7 +45,7 @@ function formatRetryDelay(delaySeconds: number): string {
 }
 
 /**
- * Returns the worker's words for any failure.
+ * Returns the user-facing message for any failure.
  * `action` completes "Connection needed to …", for an action that is never queued.
  */
 export function getErrorMessage(error: unknown, action?: string): string {
@@ -66,7 +66,7 @@ export function getErrorMessage(error: unknown, action?: string): string {
   return MESSAGE_BY_CODE[code] ?? UNKNOWN_ERROR_MESSAGE;
 }
 
-/** Returns the worker's words for a failed request for a sign-in code. */
+/** Returns the user-facing message for a failed request for a sign-in code. */
 export function getCodeRequestErrorMessage(error: unknown): string {
   return hasErrorCode(error, 'service_unavailable')
     ? 'We can’t email your code right now. The problem is on our side, so try again in a few minutes.'

@@ -19,7 +19,7 @@ interface ReadinessInputs {
   isUploading: boolean;
 }
 
-/** Returns `ready`, or the first thing that keeps offers from an online worker. */
+/** Returns `ready`, or the first condition that prevents offers to an online worker. */
 export function getOfferReadiness(inputs: ReadinessInputs): OfferReadiness {
   const { accessLevel, isConnected, socketStatus, isLocationStale, isUploading } = inputs;
   if (

@@ -17,7 +17,7 @@ const POSITION_INTERVAL_MS = 60_000;
 const LOCATION_TASK_OPTIONS: Location.LocationTaskOptions = {
   accuracy: Location.Accuracy.Balanced,
   timeInterval: POSITION_INTERVAL_MS,
-  // Both native defaults stop the updates for a worker who waits in one spot.
+  // Both native defaults stop the updates for a stationary worker.
   distanceInterval: 0,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/services/appServices';
 
 const STALE_TIME_MS = 30_000;
 
-/** What a query or a cache update needs. A WorkerSession is one. */
+/** The dependencies of a query or a cache update. WorkerSession implements it. */
 export interface QueryContext {
   api: ApiClient;
   queryClient: QueryClient;

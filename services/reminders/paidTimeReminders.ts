@@ -53,7 +53,7 @@ async function updateReminder(
   }
 }
 
-/** Keeps the scheduled notifications in step with the cached job. They outlive the process. */
+/** Keeps the scheduled notifications in sync with the cached job. They outlive the process. */
 export function startPaidTimeReminders(
   queryClient: QueryClient,
   { notifications, crashReporter }: Pick<AppServices, 'notifications' | 'crashReporter'>,

@@ -100,7 +100,7 @@ export function createSessionManager(
   return {
     async restoreSession() {
       restoration ??= restoreStoredSession().catch((error: unknown) => {
-        // A locked keychain rejects the read. That is no sign-out, so the next call tries again.
+        // A locked keychain rejects the read. That is not a sign-out, so the next call retries.
         restoration = undefined;
         crashReporter.reportError(error);
         onStateChange({ status: 'restore_failed' });
