@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createOnlinePhone,
@@ -36,20 +36,42 @@ it('tells the worker why a queued change was rejected', async () => {
   expect(screen.getByText('Finish or cancel your active job first.')).toBeVisible();
 });
 
-it('reports a render error and returns to Home on Retry', async () => {
+describe('a render error', () => {
   const renderError = new Error('SiteMap failed to render');
-  const phone = await createOnlinePhone();
-  phone.services.SiteMap = () => {
-    throw renderError;
-  };
-  publishOffer(await launchAndSynchronize(phone));
-  // React logs each error that a boundary catches.
-  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
 
-  await pressControl('button', /^Offer:/);
-  await pressControl('button', 'Retry');
-  consoleSpy.mockRestore();
+  async function openFailingScreen() {
+    const phone = await createOnlinePhone();
+    phone.services.SiteMap = () => {
+      throw renderError;
+    };
+    publishOffer(await launchAndSynchronize(phone));
+    // React logs each error that a boundary catches.
+    const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+    await pressControl('button', /^Offer:/);
+    await screen.findByRole('button', { name: 'Retry' });
+    consoleSpy.mockRestore();
+    return phone;
+  }
 
-  expect(await screen.findByText('Hi, Marlon')).toBeVisible();
-  expect(phone.services.crashReporter.errors).toEqual([renderError]);
+  it('is sent to the crash reporter', async () => {
+    const { services } = await openFailingScreen();
+
+    expect(services.crashReporter.errors).toEqual([renderError]);
+  });
+
+  it('returns to Home on Retry', async () => {
+    await openFailingScreen();
+
+    await pressControl('button', 'Retry');
+
+    expect(await screen.findByText('Hi, Marlon')).toBeVisible();
+  });
+});
+
+it('records the name of an opened screen for crash reports', async () => {
+  const { services } = await launchOnlineApp();
+
+  await pressControl('tab', 'Profile');
+
+  await waitFor(() => expect(services.crashReporter.screenNames).toContain('Profile'));
 });

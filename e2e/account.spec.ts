@@ -1,6 +1,15 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
-import { enterSignInCode, requestSignInCode } from './support/screenSteps';
+import { enterSignInCode, openTab, requestSignInCode } from './support/screenSteps';
 import { createEmail } from './support/workerFactory';
+
+async function signOut(page: Page) {
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+}
 
 test('acceptance check 1: a new worker starts offline with no earnings and no offers', async ({
   backend,
@@ -34,21 +43,21 @@ test('signs in to the same account whatever the letter case and spaces', async (
   await expect(page.getByRole('heading', { name: 'Hi, Sam' })).toBeVisible();
 });
 
-test('signing out sets the worker offline without an expiry notice', async ({
-  backend,
-  factory,
-  openApp,
-}) => {
+test('signing out sets the worker offline', async ({ backend, factory, openApp }) => {
   const worker = await factory.createWorker();
   const { page } = await openApp({ worker });
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  await signOut(page);
 
-  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
-  expect(await page.getByText('Your session expired').count()).toBe(0);
   expect(await backend.queryRows('select status from workers where id = $1', [worker.id])).toEqual([
     { status: 'offline' },
   ]);
+});
+
+test('signing out shows no expiry notice', async ({ factory, openApp }) => {
+  const { page } = await openApp({ worker: await factory.createWorker() });
+
+  await signOut(page);
+
+  expect(await page.getByText('Your session expired').count()).toBe(0);
 });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/screenSteps';
 
 async function openMonday(page: Page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Availability' }).click();
   await page.getByRole('button', { name: 'Monday' }).click();
 }

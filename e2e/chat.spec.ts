@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/screenSteps';
 
 async function openChat(page: Page) {
-  await page.getByRole('tab', { name: 'Job' }).click();
+  await openTab(page, 'Job');
   await page.getByRole('button', { name: /^Chat/ }).click();
 }
 
@@ -14,28 +15,38 @@ async function sendMessage(page: Page, body: string) {
   await page.getByRole('button', { name: 'Send' }).click();
 }
 
-test('exchanges messages with the customer and clears the unread badge', async ({
+test("clears the unread badge once the customer's message is read", async ({
   backend,
   factory,
   openApp,
 }) => {
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'accepted');
-  const messagesPath = `/api/customer/jobs/${job.id}/messages`;
   const { page } = await openApp({ worker });
-
-  await backend.customer.post(messagesPath, { clientId: randomUUID(), body: 'Use the side door' });
+  await backend.customer.post(`/api/customer/jobs/${job.id}/messages`, {
+    clientId: randomUUID(),
+    body: 'Use the side door',
+  });
   await expect(page.getByRole('tab', { name: 'Job, 1 new' })).toBeVisible();
+
   await openChat(page);
   await expect(page.getByLabel('Tessa: Use the side door')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Job', exact: true })).toBeVisible();
+});
+
+test('delivers a message to the customer', async ({ backend, factory, openApp }) => {
+  const worker = await factory.createWorker();
+  const job = await factory.createJob(worker, 'accepted');
+  const { page } = await openApp({ worker });
+  await openChat(page);
 
   await sendMessage(page, 'Will do');
-  await expect
-    .poll(async () => (await backend.customer.get(messagesPath)).items[0])
-    .toMatchObject({ author: 'worker', body: 'Will do' });
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('tab', { name: 'Job', exact: true })).toBeVisible();
+  await expect
+    .poll(() => backend.customer.get(`/api/customer/jobs/${job.id}/messages`))
+    .toMatchObject({ items: [{ author: 'worker', body: 'Will do' }] });
 });
 
 test('delivers a pending message once after a restart in airplane mode', async ({

@@ -3,9 +3,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/screenSteps';
 
 async function openDayEarnings(page: Page) {
-  await page.getByRole('tab', { name: 'Earnings' }).click();
+  await openTab(page, 'Earnings');
   await page.getByRole('radio', { name: 'Day' }).click();
 }
 

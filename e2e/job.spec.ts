@@ -4,14 +4,11 @@ import { expect, test } from './support/fixtures';
 import { SITE, SITE_STREET } from './support/positions';
 import {
   getScreenText,
+  openTab,
   submitPasscode,
   tapButton,
   type PasscodeFieldName,
 } from './support/screenSteps';
-
-function openJobTab(page: Page) {
-  return page.getByRole('tab', { name: 'Job' }).click();
-}
 
 async function lockJob(page: Page, fieldName: PasscodeFieldName, wrongCode: string) {
   for (const attemptCount of [5, 4, 3, 2, 1]) {
@@ -35,7 +32,7 @@ test('acceptance check 6: five wrong start codes lock the job and open a site is
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'arrived');
   const { page } = await openApp({ worker, position: SITE });
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Enter start code');
 
   await lockJob(page, 'Start code', job.endOtp);
@@ -52,7 +49,7 @@ test('acceptance check 7: a 70 min job is invoiced as 75 min, $30.00 plus $3.00 
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'accepted', { estMinutes: 120 });
   const { page, setPosition } = await openApp({ worker });
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Navigate');
   await setPosition(SITE);
   await tapButton(page, 'Arrived');
@@ -77,7 +74,7 @@ test('acceptance check 8: a rejected extension leaves the time limit unchanged',
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'in_progress', { estMinutes: 120 });
   const { page } = await openApp({ worker, position: SITE });
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Extend time');
   await tapButton(page, 'Request 30 more minutes');
   await expect(getScreenText(page, 'Pending')).toBeVisible();
@@ -99,7 +96,7 @@ test('acceptance check 10: an arrival made in airplane mode syncs on reconnect',
   const job = await factory.createJob(worker, 'en_route');
   const { page, setAirplaneMode } = await openApp({ worker, position: SITE });
   const fetchJob = () => worker.client.get(`/api/jobs/${job.id}`);
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Navigate');
   await setAirplaneMode(true);
   await queueArrival(page);
@@ -117,13 +114,13 @@ test('acceptance check 10: a queued arrival survives a restart in airplane mode'
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'en_route');
   const { page, setAirplaneMode, relaunchApp } = await openApp({ worker, position: SITE });
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Navigate');
   await setAirplaneMode(true);
   await queueArrival(page);
 
   await relaunchApp();
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await expect(getScreenText(page, new RegExp(SITE_STREET))).toBeVisible();
   await expect(getScreenText(page, 'Pending')).toBeVisible();
   await setAirplaneMode(false);
@@ -141,7 +138,7 @@ test('a locked job is completed after the back office unlocks it', async ({
   const worker = await factory.createWorker();
   const job = await factory.createJob(worker, 'in_progress');
   const { page } = await openApp({ worker, position: SITE });
-  await openJobTab(page);
+  await openTab(page, 'Job');
   await tapButton(page, 'Enter end code');
   await lockJob(page, 'End code', job.startOtp);
 

@@ -4,12 +4,13 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { addLibraryPhoto, createPortraitJpeg, inspectPortraitJpeg } from './support/photos';
+import { openTab } from './support/screenSteps';
 
 const DESCRIPTION = 'Water leak by the breaker panel';
 const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 
 async function openTicketForm(page: Page) {
-  await page.getByRole('tab', { name: 'Support' }).click();
+  await openTab(page, 'Support');
   await page.getByRole('button', { name: 'New ticket' }).click();
 }
 
@@ -41,26 +42,31 @@ test('acceptance check 12: a short description is refused inline, and a valid on
   await expect(page.getByText('1 ticket · 1 active')).toBeVisible();
 });
 
-test('shows the uploaded photo and an agent reply without a refresh', async ({
-  backend,
-  factory,
-  openApp,
-}) => {
+test('shows the uploaded photo', async ({ factory, openApp }) => {
+  const { page } = await openApp({ worker: await factory.createWorker() });
+
+  await submitTicketWithPhoto(page, await createPortraitJpeg(page, 400));
+
+  await expect(page.getByRole('img', { name: 'Ticket photo' })).toHaveJSProperty(
+    'naturalHeight',
+    400,
+  );
+});
+
+test('shows an agent reply without a refresh', async ({ backend, factory, openApp }) => {
   const worker = await factory.createWorker();
   const { page } = await openApp({ worker });
-  await submitTicketWithPhoto(page, await createPortraitJpeg(page, 400));
-  const [ticket] = (await worker.client.get('/api/tickets')).items;
+  await openTicketForm(page);
+  await submitDescription(page, DESCRIPTION);
+  await page.getByRole('heading', { name: 'Ticket', exact: true }).waitFor();
 
+  const [ticket] = (await worker.client.get('/api/tickets')).items;
   await backend.backOffice.post(`/api/back-office/tickets/${ticket.id}/messages`, {
     clientId: randomUUID(),
     body: 'Switch off the main breaker.',
   });
 
   await expect(page.getByLabel('Support: Switch off the main breaker.')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Ticket photo' })).toHaveJSProperty(
-    'naturalHeight',
-    400,
-  );
 });
 
 test('stores a large EXIF-rotated photo as an upright JPEG of at most 5 MB', async ({

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, openSignIn, requestCode } from '@/dev/testing/accountScreens';
+import { advanceDeviceClock } from '@/dev/testing/deviceClock';
 import { pressControl } from '@/dev/testing/testPhone';
 
 const SESSION_ROUTE = 'POST /api/auth/sessions';
@@ -11,8 +12,6 @@ async function openCodeScreen() {
   await screen.findByLabelText('Sign-in code');
   return phone;
 }
-
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 it('signs in as soon as the sixth digit is entered', async () => {
   const phone = await openCodeScreen();
@@ -77,7 +76,7 @@ it('disables resending during the cooldown', async () => {
 
 it('resends the code after the cooldown', async () => {
   const { server } = await openCodeScreen();
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+  advanceDeviceClock(30_000);
 
   await pressControl('button', 'Resend code');
 
@@ -88,7 +87,7 @@ it('resends the code after the cooldown', async () => {
 it('names a mail outage when resending fails', async () => {
   const { server } = await openCodeScreen();
   server.overrideRoute('POST /api/auth/codes', { status: 503, code: 'service_unavailable' });
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+  advanceDeviceClock(30_000);
 
   await pressControl('button', 'Resend code');
 

@@ -98,7 +98,7 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  it('keeps the text of a refused message, through a restart too', async () => {
+  it('keeps the text of a refused message after a restart', async () => {
     const job = buildJob();
     const phone = await launchOnChat(job);
     for (const socket of phone.server.io.sockets.sockets.values()) {

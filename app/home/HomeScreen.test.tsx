@@ -106,15 +106,25 @@ it('re-renders no card when a countdown ticks', async () => {
   expect(cardSpy).toHaveBeenCalledTimes(renderCount);
 });
 
-it('explains denied notifications and still lists offers', async () => {
-  const phone = await launchOnlineApp();
-  phone.services.notifications.setPermission('denied');
-  phone.setAppState('active');
+describe('with notifications denied', () => {
+  async function launchWithDeniedNotifications() {
+    const phone = await launchOnlineApp();
+    phone.services.notifications.setPermission('denied');
+    phone.setAppState('active');
+    return phone;
+  }
 
-  publishOffer(phone);
+  it('explains the limitation', async () => {
+    await launchWithDeniedNotifications();
 
-  expect(
-    await screen.findByText('You’ll only see new offers while Fieldhop is open.'),
-  ).toBeVisible();
-  expect(await screen.findByRole('button', OFFER_CARD)).toBeVisible();
+    expect(
+      await screen.findByText('You’ll only see new offers while Fieldhop is open.'),
+    ).toBeVisible();
+  });
+
+  it('still lists offers', async () => {
+    publishOffer(await launchWithDeniedNotifications());
+
+    expect(await screen.findByRole('button', OFFER_CARD)).toBeVisible();
+  });
 });

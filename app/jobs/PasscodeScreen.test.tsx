@@ -120,7 +120,7 @@ it('spends one attempt on a double tap', async () => {
   expect(phone.server.getRequests(otpRoute)).toHaveLength(1);
 });
 
-it('refuses a code without a connection and keeps the digits', async () => {
+it('keeps the digits of a code that is refused without a connection', async () => {
   const { phone } = await openCodeEntry('start');
   phone.setSignal(false);
 

@@ -57,7 +57,7 @@ it.each([
   expect(firstElement).toHaveAccessibleName(expectedName);
 });
 
-it('sends one request for a double tap on Accept and opens the job', async () => {
+it('sends one request for a double tap on Accept', async () => {
   const { phone, acceptRoute } = await openOffer();
   const acceptButton = screen.getByRole('button', { name: 'Accept' });
 
@@ -102,7 +102,7 @@ it('accepts while the phone wrongly reports no connection', async () => {
   expect(await findSelectedJobTab()).toBeVisible();
 });
 
-it('refuses Accept without a connection and does not send it later', async () => {
+it('does not send a refused Accept when the connection returns', async () => {
   const { phone, acceptRoute } = await openOffer();
   phone.setSignal(false);
 

@@ -113,7 +113,7 @@ describe('ticket', () => {
 });
 
 describe('replying', () => {
-  it('refuses a reply without a connection and keeps its text', async () => {
+  it('keeps the text of a reply that is refused without a connection', async () => {
     const phone = await launchOnTicket(buildTicket());
     phone.setSignal(false);
 

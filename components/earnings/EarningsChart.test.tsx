@@ -36,7 +36,7 @@ it.each([
   expect(bucketCount * (barWidth + spacing)).toBeLessThan(CHART_WIDTH);
 });
 
-it('speaks the exact amount of each day that has earnings', () => {
+it('announces the exact amount of each day that has earnings', () => {
   renderChart('week', WEEK_TOTALS);
 
   expect(screen.getByRole('img')).toHaveAccessibleName(
@@ -44,7 +44,7 @@ it('speaks the exact amount of each day that has earnings', () => {
   );
 });
 
-it('speaks "none" for a period without earnings', () => {
+it('announces "none" for a period without earnings', () => {
   renderChart('day', Array(24).fill(0));
 
   expect(screen.getByRole('img')).toHaveAccessibleName('Earnings by hour: none');

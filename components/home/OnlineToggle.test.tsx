@@ -51,32 +51,56 @@ describe('going online', () => {
     ]);
   });
 
-  it('stays offline and offers the settings when location is refused', async () => {
-    const { services } = await launchTestApp();
-    services.location.setPromptAnswer('denied');
+  describe('with location refused', () => {
+    async function refuseLocationPrompt() {
+      const phone = await launchTestApp();
+      phone.services.location.setPromptAnswer('denied');
+      await pressControl('radio', 'Online');
+      await pressControl('button', 'Continue');
+      expect(await screen.findByText('Location needed to receive nearby jobs')).toBeVisible();
+      return phone;
+    }
 
-    await pressControl('radio', 'Online');
-    await pressControl('button', 'Continue');
-    await pressControl('button', 'Open settings');
+    it('stays offline', async () => {
+      await refuseLocationPrompt();
 
-    await waitFor(() => expect(services.systemSettings.openedPages).toEqual(['app']));
-    expect(screen.getByText('Location needed to receive nearby jobs')).toBeVisible();
-    expect(screen.getByRole('radio', { name: 'Offline' })).toBeChecked();
+      expect(screen.getByRole('radio', { name: 'Offline' })).toBeChecked();
+    });
+
+    it('offers the settings', async () => {
+      const { services } = await refuseLocationPrompt();
+
+      await pressControl('button', 'Open settings');
+
+      await waitFor(() => expect(services.systemSettings.openedPages).toEqual(['app']));
+    });
   });
 
-  it('explains a position that does not arrive within 15 s, and goes online on Retry', async () => {
-    const { services } = await launchOfflineApp();
-    services.location.setHasFix(false);
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] });
-    await pressControl('radio', 'Online');
+  describe('without a GPS fix', () => {
+    async function exceedPositionTimeout() {
+      const phone = await launchOfflineApp();
+      phone.services.location.setHasFix(false);
+      jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] });
+      await pressControl('radio', 'Online');
+      await act(() => jest.advanceTimersByTimeAsync(15_000));
+      jest.useRealTimers();
+      return phone;
+    }
 
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
-    jest.useRealTimers();
+    it('explains the failure within 15 s', async () => {
+      await exceedPositionTimeout();
 
-    expect(screen.getByText(/Couldn’t find your location/)).toBeVisible();
-    services.location.setHasFix(true);
-    await pressControl('button', 'Retry');
-    expect(await screen.findByText(READY_TEXT)).toBeVisible();
+      expect(screen.getByText(/Couldn’t find your location/)).toBeVisible();
+    });
+
+    it('succeeds on Retry once there is a fix', async () => {
+      const { services } = await exceedPositionTimeout();
+      services.location.setHasFix(true);
+
+      await pressControl('button', 'Retry');
+
+      expect(await screen.findByText(READY_TEXT)).toBeVisible();
+    });
   });
 
   it('is refused without a connection', async () => {
@@ -163,13 +187,20 @@ describe('offer readiness', () => {
     expect(await screen.findByText(READY_TEXT)).toBeVisible();
   });
 
-  it('reports a position that is 11 minutes old, and sends a new one on Update', async () => {
+  it('reports a position that is 11 minutes old', async () => {
     await launchReadyApp();
 
     advanceDeviceClock(660_000);
 
     expect(await screen.findByText('Offers paused · your location is out of date')).toBeVisible();
+  });
+
+  it('replaces a stale position on Update', async () => {
+    await launchReadyApp();
+    advanceDeviceClock(660_000);
+
     await pressControl('button', 'Update');
+
     expect(await screen.findByText(READY_TEXT)).toBeVisible();
   });
 

@@ -5,11 +5,8 @@ import type { AlertPayload } from '@/types/alerts';
 
 import { createEmitter } from './emitter';
 
-type PromptAnswer = Exclude<NotificationPermission, 'undetermined'>;
-
 interface FakeNotificationState {
   permission: NotificationPermission;
-  promptAnswer: PromptAnswer;
   shownAlerts: AlertPayload[];
 }
 
@@ -21,7 +18,6 @@ interface ScheduledNotification {
 export interface FakeNotifications extends NotificationService {
   store: StoreApi<FakeNotificationState>;
   setPermission(permission: NotificationPermission): void;
-  setPromptAnswer(promptAnswer: PromptAnswer): void;
   /** Returns each alert shown with permission and not cancelled or tapped since, oldest first. */
   getShown(): AlertPayload[];
   getScheduled(): ScheduledNotification[];
@@ -38,7 +34,6 @@ export function createFakeNotifications(): FakeNotifications {
   >();
   const store = createStore<FakeNotificationState>(() => ({
     permission: 'undetermined',
-    promptAnswer: 'granted',
     shownAlerts: [],
   }));
   let launchAlert: AlertPayload | null = null;
@@ -62,7 +57,6 @@ export function createFakeNotifications(): FakeNotifications {
   return {
     store,
     setPermission: (permission) => store.setState({ permission }),
-    setPromptAnswer: (promptAnswer) => store.setState({ promptAnswer }),
     getShown: () => store.getState().shownAlerts,
     getScheduled: () =>
       [...schedule.values()].map(({ alert, delaySeconds }) => ({ alert, delaySeconds })),
@@ -76,8 +70,8 @@ export function createFakeNotifications(): FakeNotifications {
 
     getPermission: async () => store.getState().permission,
     async requestPermission() {
-      const { permission, promptAnswer } = store.getState();
-      if (permission === 'undetermined') store.setState({ permission: promptAnswer });
+      const { permission } = store.getState();
+      if (permission === 'undetermined') store.setState({ permission: 'granted' });
       return store.getState().permission;
     },
     showNotification: async (alert) => showAlert(alert),

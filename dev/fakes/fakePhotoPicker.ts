@@ -3,7 +3,6 @@ import type { Photo, PhotoPicker, PhotoPickResult } from '@/services/appServices
 export interface FakePhotoPicker extends PhotoPicker {
   /** Sets the result of the next pick. Without one, a pick returns one new photo. */
   setNextResult(result: PhotoPickResult): void;
-  createPhoto(): Photo;
 }
 
 export function createFakePhotoPicker(): FakePhotoPicker {
@@ -29,7 +28,6 @@ export function createFakePhotoPicker(): FakePhotoPicker {
     setNextResult(result) {
       nextResult = result;
     },
-    createPhoto,
     pickPhotos,
     takePhoto: () => pickPhotos(1),
   };

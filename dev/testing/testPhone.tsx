@@ -116,8 +116,9 @@ export async function createTestPhone(serverState: Partial<ServerState> = {}): P
       return runtime.sessionManager;
     },
     dumpDatabase: () => dumpDatabase(services),
-    waitUntilStored: (text) =>
-      waitFor(async () => expect(await dumpDatabase(services)).toContain(text)),
+    async waitUntilStored(text) {
+      await waitFor(async () => expect(await dumpDatabase(services)).toContain(text));
+    },
     async launchHeadless() {
       await startRuntime();
     },

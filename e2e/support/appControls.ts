@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import type { AlertPayload } from '@/types/alerts';
 import type { Coordinates } from '@/types/geo';
 
-import type { BrowserFakes } from '../../dev/browser/browserFakes';
 import type { TcpProxy } from './tcpProxy';
 
 const ONLINE_STORAGE_KEY = 'e2e.isOnline';
@@ -12,17 +11,6 @@ export type App = Awaited<ReturnType<typeof createAppControls>>;
 
 export async function waitForFakes(page: Page): Promise<void> {
   await page.waitForFunction(() => window.fieldhopFakes !== undefined);
-}
-
-/** Runs in the page before the app, and sets the tap as soon as the app creates its fakes. */
-function injectLaunchTap(alert: AlertPayload): void {
-  Object.defineProperty(window, 'fieldhopFakes', {
-    configurable: true,
-    set(fakes: BrowserFakes) {
-      fakes.notifications.setLaunchTap(alert);
-      Object.defineProperty(window, 'fieldhopFakes', { value: fakes });
-    },
-  });
 }
 
 /** Call before the page's first navigation. */
@@ -58,11 +46,6 @@ export async function createAppControls(page: Page, backendProxy: TcpProxy) {
     async setAirplaneMode(isEnabled: boolean) {
       backendProxy.setForwarding(!isEnabled);
       await reportConnectivity(!isEnabled);
-    },
-    async launchFromNotification(alert: AlertPayload) {
-      const initScript = await page.addInitScript(injectLaunchTap, alert);
-      await relaunchApp();
-      await initScript.dispose();
     },
     setPosition: (position: Coordinates) =>
       page.evaluate((value) => window.fieldhopFakes.location.setPosition(value), position),

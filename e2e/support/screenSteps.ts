@@ -8,6 +8,10 @@ export function tapButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
 /** Screens that are covered stay in the document, under `aria-hidden`. */
 export function getScreenText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)'));

@@ -44,7 +44,7 @@ export function createEmail(): string {
 }
 
 export function createWorkerFactory(backend: Backend) {
-  const anonymous = createApiClient(backend.apiUrl);
+  const publicClient = createApiClient(backend.apiUrl);
 
   function createCategory(overrides: Partial<Category> = {}): Promise<Category> {
     const category = { ...DEFAULT_CATEGORY, ...overrides };
@@ -53,9 +53,9 @@ export function createWorkerFactory(backend: Backend) {
 
   /** Signs in with a mailed code. A new `email` gives an account with no profile. */
   async function createSession(email = createEmail()): Promise<TestAccount> {
-    await anonymous.post('/api/auth/codes', { email });
+    await publicClient.post('/api/auth/codes', { email });
     const code = await backend.readSignInCode(email);
-    const { token, worker } = await anonymous.post('/api/auth/sessions', { email, code });
+    const { token, worker } = await publicClient.post('/api/auth/sessions', { email, code });
     return { id: worker.id, email, token, client: createApiClient(backend.apiUrl, token) };
   }
 

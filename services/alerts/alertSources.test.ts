@@ -14,11 +14,13 @@ import { getShownAlertIds, launchOnlineSession, publishOffer } from '@/dev/testi
 import type { TestPhone } from '@/dev/testing/testPhone';
 import { playOfferHaptic } from '@/services/haptics';
 import { useToastStore } from '@/stores/toastStore';
-import type { Extension } from '@/types/models';
+import type { ApiSchemas, Extension } from '@/types/models';
 
 import { buildOfferAlert } from './alertPayloads';
 
 jest.mock('@/services/haptics');
+
+type JobFields = Partial<ApiSchemas['Job']>;
 
 /** Events arrive in order, so the arrival of a marker event means that the earlier ones are handled. */
 async function getSettledAlertIds(phone: TestPhone) {
@@ -126,12 +128,7 @@ describe('an offer', () => {
 describe('a job update', () => {
   const serverTime = getTimestamp();
   const runningJob = { state: 'in_progress' as const, extensions: [buildExtension('pending')] };
-  const cases: [
-    string,
-    Parameters<typeof buildJob>[0],
-    Parameters<typeof buildJob>[0],
-    string[],
-  ][] = [
+  const cases: [string, JobFields, JobFields, string[]][] = [
     [
       'a cancellation by the customer',
       {},
@@ -165,18 +162,27 @@ describe('a job update', () => {
     ],
   ];
 
-  it.each(cases)(
-    "matches the backend's pushes for %s",
-    async (_name, jobFields, changes, expectedIds) => {
+  describe.each(cases)('for %s', (_name, jobFields, changes, expectedIds) => {
+    async function publishChanges() {
       const job = buildJob({ id: 'job-1', startedAt: getTimestamp(), ...jobFields });
       const phone = await launchOnlineSession({ jobs: [job] });
-
       phone.server.publishJob(job, { serverTime, ...changes });
+      return phone;
+    }
+
+    it("matches the backend's pushes", async () => {
+      const phone = await publishChanges();
 
       expect(await getSettledAlertIds(phone)).toEqual(expectedIds);
+    });
+
+    it('puts no street in a notification', async () => {
+      const phone = await publishChanges();
+      await getSettledAlertIds(phone);
+
       expect(JSON.stringify(phone.services.notifications.getShown())).not.toContain(STREET);
-    },
-  );
+    });
+  });
 
   it('shows a cancellation without sound when the worker has switched alerts off', async () => {
     const job = buildJob();

@@ -1,8 +1,8 @@
 import { createApiClient, unwrapResult } from './apiClient';
 import { isRetryableError } from './apiError';
 
-function startRequest(respond: typeof fetch) {
-  jest.spyOn(globalThis, 'fetch').mockImplementation(respond);
+function startRequest(fetchImplementation: typeof fetch) {
+  jest.spyOn(globalThis, 'fetch').mockImplementation(fetchImplementation);
   const endSlowRequest = jest.fn();
   const networkObserver = {
     onReachability: jest.fn(),

@@ -25,7 +25,7 @@ async function startTasks() {
 
 beforeEach(() => jest.resetAllMocks());
 
-it('keeps positions coming for a stationary worker', async () => {
+it('keeps location updates running for a stationary worker', async () => {
   const { locationOptions } = await startTasks();
 
   expect(locationOptions).toMatchObject({ distanceInterval: 0, pausesUpdatesAutomatically: false });

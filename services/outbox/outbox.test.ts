@@ -91,15 +91,28 @@ it('holds later entries behind one that waits for a retry', async () => {
   expect(getSentNames()).not.toContain('second');
 });
 
-it('reports a rejected entry and continues with the next', async () => {
-  const { outbox, sendEntry, onRejected, getSentNames } = await openTestOutbox();
+describe('a rejected entry', () => {
   const error = new ApiError('invalid_transition');
-  sendEntry.mockRejectedValueOnce(error);
 
-  await outbox.enqueue({ name: 'first' });
-  await outbox.enqueue({ name: 'second' });
-  await outbox.flush();
+  async function rejectFirstEntry() {
+    const testOutbox = await openTestOutbox();
+    const { outbox, sendEntry } = testOutbox;
+    sendEntry.mockRejectedValueOnce(error);
+    await outbox.enqueue({ name: 'first' });
+    await outbox.enqueue({ name: 'second' });
+    await outbox.flush();
+    return testOutbox;
+  }
 
-  expect(onRejected.mock.calls).toEqual([[expect.objectContaining({ name: 'first' }), error]]);
-  expect(getSentNames()).toEqual(['first', 'second']);
+  it('is reported with its error', async () => {
+    const { onRejected } = await rejectFirstEntry();
+
+    expect(onRejected.mock.calls).toEqual([[expect.objectContaining({ name: 'first' }), error]]);
+  });
+
+  it('does not block the next entry', async () => {
+    const { getSentNames } = await rejectFirstEntry();
+
+    expect(getSentNames()).toEqual(['first', 'second']);
+  });
 });

@@ -55,7 +55,6 @@ export function MapCanvas({ content, camera, size }: MapCanvasProps): ReactEleme
         />
         {areaRadiusMeters !== undefined && (
           <Circle
-            testID="map-area"
             cx={sitePoint.left}
             cy={sitePoint.top}
             r={areaRadiusMeters / camera.metersPerDp}
@@ -84,7 +83,6 @@ export function MapCanvas({ content, camera, size }: MapCanvasProps): ReactEleme
       </Svg>
       {workerPosition && (
         <View
-          testID="map-worker"
           style={[
             styles.workerMarker,
             projectPoint(workerPosition),

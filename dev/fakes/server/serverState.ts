@@ -20,7 +20,7 @@ import { buildCategory, buildEarnings, buildWorker } from './records';
 
 const DEFAULT_PAGE_SIZE = 50;
 
-/** What a test puts in. The server holds no dispatch, passcode or billing logic. */
+/** The records that a test provides. The server holds no dispatch, passcode or billing logic. */
 export interface ServerState {
   /** The one valid session token. Change it to make the app's token a 401. */
   token: string;
