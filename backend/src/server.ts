@@ -9,7 +9,7 @@ import { createDrainableServer } from './core/httpServer.js';
 import { createWorkerRateLimiter } from './core/limits.js';
 import { createRealtime } from './core/realtime.js';
 import type { Runtime, ServerDependencies } from './core/runtime.js';
-import { startTaskRunner } from './core/taskQueue.js';
+import { startTaskRunner } from './core/taskRunner.js';
 import { deliverWebhookTask } from './core/webhooks.js';
 import { findWorkerIdByToken } from './modules/auth/sessions.service.js';
 import { registerChatHandlers } from './modules/chat/chat.socket.js';

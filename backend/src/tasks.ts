@@ -1,17 +1,22 @@
-import { purgeFailedTasksTask, unlockAbandonedTasksTask } from './core/taskMaintenance.js';
+import {
+  purgeFailedTasksTask,
+  purgeStalePushesTask,
+  unlockAbandonedTasksTask,
+} from './core/taskMaintenance.js';
 import type { Task } from './core/taskQueue.js';
 import { purgeExpiredCredentialsTask } from './modules/auth/credentialCleanup.service.js';
 import {
   expireExtensionTask,
   resumeExtensionExpiryTask,
 } from './modules/extensions/extensions.service.js';
-import { redispatchJobTask, resumeDispatchTask } from './modules/offers/dispatch.service.js';
+import { redispatchJobTask } from './modules/offers/dispatch.service.js';
+import { sweepJobsTask } from './modules/offers/jobSweep.service.js';
 import { purgeOldOffersTask } from './modules/offers/offerCleanup.service.js';
 import { sendPushesTask } from './modules/push/push.service.js';
 
 export const MODULE_TASKS: Task[] = [
   redispatchJobTask,
-  resumeDispatchTask,
+  sweepJobsTask,
   expireExtensionTask,
   resumeExtensionExpiryTask,
   sendPushesTask,
@@ -19,4 +24,5 @@ export const MODULE_TASKS: Task[] = [
   purgeOldOffersTask,
   unlockAbandonedTasksTask,
   purgeFailedTasksTask,
+  purgeStalePushesTask,
 ];

@@ -5,7 +5,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 
 import { createPool } from './connectionPool.js';
-import { taskQueueLogger } from './taskQueue.js';
+import { taskQueueLogger } from './taskRunner.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 

@@ -21,5 +21,6 @@ export const pushPayloadSchema = z.object({
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
 export interface PushSender {
-  send(workerId: string, payload: PushPayload): Promise<void>;
+  /** A push that has an `expiresAt` must not be delivered after it. */
+  send(workerId: string, payload: PushPayload, expiresAt?: Date): Promise<void>;
 }

@@ -4,15 +4,17 @@ import { Webhook } from 'standardwebhooks';
 import { request } from 'undici';
 import { z } from 'zod';
 
-import { getDatabaseTime } from './database.js';
-import { enqueueTask, type Task } from './taskQueue.js';
+import type { Config } from '../config.js';
+import { getDatabaseTime, type Executor } from './database.js';
+import { enqueueTasks, type Task, type TaskEntry } from './taskQueue.js';
 import type { UnitOfWork } from './unitOfWork.js';
 
 const DELIVERY_TIMEOUT_MS = 10_000;
 // With graphile-worker's exponential backoff, the last attempt comes after about 28 hours.
-const DELIVERY_OPTIONS = { maxAttempts: 14 };
+// The priority sorts webhooks after timers, so that finding a due timer scans no webhook backlog.
+const DELIVERY_OPTIONS = { maxAttempts: 14, priority: 1 };
 // One job causes hundreds of pushes. They wait behind other webhooks, and are retried for 90 s.
-const PUSH_DELIVERY_OPTIONS = { maxAttempts: 5, priority: 1 };
+export const PUSH_DELIVERY_OPTIONS = { maxAttempts: 5, priority: 2 };
 const MAX_DELIVERIES_PER_TASK = 25;
 
 type WebhookType =
@@ -23,7 +25,17 @@ type WebhookType =
   | 'ticket.updated'
   | 'push.requested';
 
-const deliverySchema = z.object({ webhookId: z.string(), body: z.string() });
+interface WebhookEvent {
+  data: object;
+  /** From this time on, the webhook is dropped instead of posted. */
+  expiresAt?: Date;
+}
+
+const deliverySchema = z.object({
+  webhookId: z.string(),
+  body: z.string(),
+  expiresAt: z.coerce.date().optional(),
+});
 
 class WebhookStatusError extends Error {
   constructor(readonly code: number) {
@@ -40,13 +52,13 @@ class WebhookTimeoutError extends Error {
 async function postWebhook(
   url: string,
   content: { headers: Record<string, string>; body: string },
-  shutdownSignal?: AbortSignal,
+  shutdownSignal: AbortSignal,
 ): Promise<void> {
   // shutdownSignal lives as long as the process, so each request removes its listener.
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(() => controller.abort(new WebhookTimeoutError()), DELIVERY_TIMEOUT_MS);
-  shutdownSignal?.addEventListener('abort', abortRequest);
+  shutdownSignal.addEventListener('abort', abortRequest);
   try {
     const response = await request(url, { ...content, method: 'POST', signal: controller.signal });
     await response.body.dump();
@@ -55,17 +67,20 @@ async function postWebhook(
     }
   } finally {
     clearTimeout(timer);
-    shutdownSignal?.removeEventListener('abort', abortRequest);
+    shutdownSignal.removeEventListener('abort', abortRequest);
   }
 }
 
 export const deliverWebhookTask: Task = {
   name: 'deliver_webhook',
-  async run({ config }, payload, shutdownSignal) {
+  async run({ config }, payload, { startedAt, shutdownSignal }) {
     if (config.WEBHOOK_URL === undefined || config.WEBHOOK_SECRET === undefined) {
       return;
     }
-    const { webhookId, body } = deliverySchema.parse(payload);
+    const { webhookId, body, expiresAt } = deliverySchema.parse(payload);
+    if (expiresAt !== undefined && expiresAt <= startedAt) {
+      return;
+    }
     const sentAt = new Date();
     const headers = {
       'content-type': 'application/json',
@@ -77,27 +92,30 @@ export const deliverWebhookTask: Task = {
   },
 };
 
-/** Each of `dataItems` becomes a webhook of its own. */
+/** Each of `events` becomes a webhook of its own. */
 export async function enqueueWebhooks(
-  { transaction, config }: Pick<UnitOfWork, 'transaction' | 'config'>,
+  executor: Executor,
+  config: Config,
   type: WebhookType,
-  dataItems: object[],
+  events: WebhookEvent[],
 ): Promise<void> {
   if (config.WEBHOOK_URL === undefined) {
     return;
   }
-  const timestamp = await getDatabaseTime(transaction);
-  const deliveries = dataItems.map((data) => ({
+  const timestamp = await getDatabaseTime(executor);
+  const deliveries = events.map(({ data, expiresAt }) => ({
     webhookId: `msg_${randomUUID()}`,
     body: JSON.stringify({ type, timestamp, data }),
+    expiresAt,
   }));
   const options = type === 'push.requested' ? PUSH_DELIVERY_OPTIONS : DELIVERY_OPTIONS;
+  const batches: TaskEntry[] = [];
   while (deliveries.length > 0) {
-    const batch = deliveries.splice(0, MAX_DELIVERIES_PER_TASK);
-    await enqueueTask(transaction, deliverWebhookTask.name, batch, options);
+    batches.push({ payload: deliveries.splice(0, MAX_DELIVERIES_PER_TASK), ...options });
   }
+  await enqueueTasks(executor, deliverWebhookTask.name, batches);
 }
 
 export function enqueueWebhook(unit: UnitOfWork, type: WebhookType, data: object): Promise<void> {
-  return enqueueWebhooks(unit, type, [data]);
+  return enqueueWebhooks(unit.transaction, unit.config, type, [{ data }]);
 }

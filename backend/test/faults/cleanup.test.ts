@@ -7,14 +7,16 @@ import { createAcceptedJob, createCompletedJob } from '../support/factories.js';
 import { sendAccept } from '../support/jobActions.js';
 import { server } from '../support/server.js';
 
-it.each(['purge_expired_credentials', 'purge_old_offers', 'purge_failed_tasks'])(
-  'schedules %s',
-  async (identifier) => {
-    await expect
-      .poll(() => queryRows('select identifier from graphile_worker._private_known_crontabs'))
-      .toContainEqual({ identifier });
-  },
-);
+it.each([
+  'purge_expired_credentials',
+  'purge_old_offers',
+  'purge_failed_tasks',
+  'purge_stale_pushes',
+])('schedules %s', async (identifier) => {
+  await expect
+    .poll(() => queryRows('select identifier from graphile_worker._private_known_crontabs'))
+    .toContainEqual({ identifier });
+});
 
 describe('offers', () => {
   function findOffers(jobId: string) {

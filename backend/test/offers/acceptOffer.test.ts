@@ -12,13 +12,13 @@ import { connectSocket } from '../support/sockets.js';
 
 async function createContestedJob() {
   const winner = await createOnlineWorker();
-  const rival = await createOnlineWorker({ categoryId: winner.categoryId });
+  const otherWorker = await createOnlineWorker({ categoryId: winner.categoryId });
   const { job, offer } = await createOfferedJob({ worker: winner });
-  const rivalOffer = await findPendingOffer(rival, job.id);
+  const otherOffer = await findPendingOffer(otherWorker, job.id);
   return {
     job,
-    rival,
-    rivalOffer,
+    otherWorker,
+    otherOffer,
     acceptAsWinner: () => winner.client.post(`/api/offers/${offer.id}/accept`),
   };
 }
@@ -57,17 +57,17 @@ it('rejects an accept after the offer has expired', async () => {
 });
 
 it('rejects an accept after another worker has won', async () => {
-  const { rival, rivalOffer, acceptAsWinner } = await createContestedJob();
+  const { otherWorker, otherOffer, acceptAsWinner } = await createContestedJob();
   await acceptAsWinner();
 
-  const response = await rival.client.post(`/api/offers/${rivalOffer.id}/accept`);
+  const response = await otherWorker.client.post(`/api/offers/${otherOffer.id}/accept`);
 
   expect(response.body.code).toBe('job_unavailable');
 });
 
 it('emits offer:taken to the other workers', async () => {
-  const { job, rival, acceptAsWinner } = await createContestedJob();
-  const { getEvents } = await connectSocket(rival.token);
+  const { job, otherWorker, acceptAsWinner } = await createContestedJob();
+  const { getEvents } = await connectSocket(otherWorker.token);
 
   await acceptAsWinner();
 

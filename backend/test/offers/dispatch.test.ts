@@ -58,12 +58,12 @@ describe('an offer', () => {
     const { worker, offer } = await createOfferedJob();
     const pin = offer.approximateLocation;
 
-    const neighbour = await createOfferedJob({
+    const nearbyScenario = await createOfferedJob({
       worker,
       request: { lat: pin.lat + 0.002, lng: pin.lng - 0.002 },
     });
 
-    expect(neighbour.offer.approximateLocation).toEqual(pin);
+    expect(nearbyScenario.offer.approximateLocation).toEqual(pin);
   });
 
   it.each([SITE, { lat: -16.8, lng: 180 }, { lat: 78.22, lng: 15.63 }, { lat: 90, lng: 0 }])(
@@ -175,7 +175,7 @@ it('offers a waiting job to a worker who becomes eligible', async () => {
 it('schedules the next dispatch sweep less than 5 s ahead', async () => {
   const tasks = await queryRows(
     `select from graphile_worker.jobs
-    where key = 'resume_dispatch' and run_at < now() + interval '4.5 s'`,
+    where key = 'sweep_jobs' and run_at < now() + interval '4.5 s'`,
   );
 
   expect(tasks).toHaveLength(1);

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { resumeDispatchTask } from '../../src/modules/offers/dispatch.service.js';
+import { sweepJobsTask } from '../../src/modules/offers/jobSweep.service.js';
 import { requireSuccess } from '../support/apiClient.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { backdateRow, database, queryRows } from '../support/database.js';
@@ -29,7 +29,7 @@ function sendDecline({ worker, offer }: JobScenario) {
 async function createOfferedJobWithoutTimer() {
   const client = await database.$client.connect();
   onTestFinished(() => client.release(true));
-  await client.query('select pg_advisory_lock(hashtext($1))', [resumeDispatchTask.name]);
+  await client.query('select pg_advisory_lock(hashtext($1))', [sweepJobsTask.name]);
   return createOfferedJob();
 }
 

@@ -55,11 +55,11 @@ it('retries only the failed webhook of a batch', async () => {
   webhookReceiver.setResponder(({ data }) =>
     data.id === 'failing' && getDeliveries(data.id).length === 1 ? 500 : 204,
   );
-  const dataItems = [{ id: 'failing' }, { id: 'passing' }];
+  const events = [{ data: { id: 'failing' } }, { data: { id: 'passing' } }];
   const { config } = server.runtime;
 
-  await enqueueWebhooks({ transaction: database, config }, 'push.requested', dataItems);
+  await enqueueWebhooks(database, config, 'push.requested', events);
   await vi.waitUntil(async () => (await skipBackoff()) === 0, QUEUE_TIMEOUT_MS);
 
-  expect(dataItems.map(({ id }) => getDeliveries(id).length)).toEqual([2, 1]);
+  expect(events.map(({ data }) => getDeliveries(data.id).length)).toEqual([2, 1]);
 });

@@ -3,7 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Config } from '../../config.js';
-import { runTransaction, type Database, type Executor } from '../../core/database.js';
+import type { Database } from '../../core/database.js';
 import { pushPayloadSchema, type PushSender } from '../../core/push.js';
 import { enqueueTask, type Task } from '../../core/taskQueue.js';
 import type { UnitOfWork } from '../../core/unitOfWork.js';
@@ -13,7 +13,11 @@ import { workers } from '../workers/workers.model.js';
 // A push that is minutes late is of no use, so retries stop early.
 const MAX_SEND_ATTEMPTS = 3;
 
-const pushSchema = z.object({ workerId: z.string(), payload: pushPayloadSchema });
+const pushSchema = z.object({
+  workerId: z.string(),
+  payload: pushPayloadSchema,
+  expiresAt: z.coerce.date().optional(),
+});
 const taskPayloadSchema = z.object({ pushes: z.array(pushSchema) });
 
 export type Push = z.infer<typeof pushSchema>;
@@ -32,7 +36,7 @@ export const sendPushesTask: Task = {
     await Promise.all(
       pushes
         .filter(({ workerId }) => recipientIds.has(workerId))
-        .map(({ workerId, payload }) => pushSender.send(workerId, payload)),
+        .map(({ workerId, payload, expiresAt }) => pushSender.send(workerId, payload, expiresAt)),
     );
   },
 };
@@ -48,35 +52,36 @@ export async function enqueuePushes({ transaction }: UnitOfWork, pushes: Push[])
 
 async function enqueuePushWebhooks(
   config: Config,
-  transaction: Executor,
+  database: Database,
   pushes: readonly Push[],
 ): Promise<void> {
   const workerIds = pushes.map((push) => push.workerId);
-  const devices = await transaction
+  const devices = await database
     .select({ workerId: workers.id, token: workers.pushToken, platform: workers.pushPlatform })
     .from(workers)
     .where(inArray(workers.id, workerIds));
   const deviceByWorkerId = new Map(devices.map((device) => [device.workerId, device]));
-  const dataItems = pushes.map((push) => ({ ...deviceByWorkerId.get(push.workerId), ...push }));
-  await enqueueWebhooks({ transaction, config }, 'push.requested', dataItems);
+  const events = pushes.map(({ workerId, payload, expiresAt }) => ({
+    data: { ...deviceByWorkerId.get(workerId), payload },
+    expiresAt,
+  }));
+  await enqueueWebhooks(database, config, 'push.requested', events);
 }
 
-/** Hands each push to the operator's relay as a `push.requested` webhook. */
+/** Posts each push to the operator's relay as a `push.requested` webhook. */
 export function createWebhookPushSender(config: Config, database: Database): PushSender {
   // Collects the pushes that are sent together, so that a job's offers share their queries.
   const pushBatcher = new DataLoader(
     async (pushes: readonly Push[]) => {
-      await runTransaction(database, (transaction) =>
-        enqueuePushWebhooks(config, transaction, pushes),
-      );
+      await enqueuePushWebhooks(config, database, pushes);
       return pushes;
     },
     { cache: false },
   );
   return {
-    async send(workerId, payload) {
+    async send(workerId, payload, expiresAt) {
       if (config.WEBHOOK_URL !== undefined) {
-        await pushBatcher.load({ workerId, payload });
+        await pushBatcher.load({ workerId, payload, expiresAt });
       }
     },
   };
