@@ -48,8 +48,13 @@ export async function createEmptyDatabase(databaseName: string): Promise<void> {
   );
 }
 
+/** Without FORCE, which fails for a non-superuser role while autovacuum is connected. */
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  await runAdminQuery(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runAdminQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
 
 export async function createDevDatabaseIfMissing(): Promise<void> {
