@@ -15,7 +15,7 @@ import { DEV_SETTINGS } from './settings.js';
 const DEFAULT_CONSOLE_PORT = 4001;
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
-export interface DevBackend {
+interface DevBackend {
   apiUrl: string;
   consoleUrl: string;
   close(): Promise<void>;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timeZoneSchema } from './core/calendar.js';
+
 const MIN_SECRET_LENGTH = 32;
 
 const requiredString = z.string({ error: 'is required' });
@@ -7,15 +9,6 @@ const secret = requiredString.min(
   MIN_SECRET_LENGTH,
   `must have at least ${MIN_SECRET_LENGTH} characters`,
 );
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const databaseConfigSchema = z.object({
   DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -38,7 +31,7 @@ const configSchema = databaseConfigSchema
         'must be an ISO 4217 code',
       )
       .default('USD'),
-    BUSINESS_TIME_ZONE: z.string().refine(isTimeZone, 'must be an IANA time zone').default('UTC'),
+    BUSINESS_TIME_ZONE: timeZoneSchema.default('UTC'),
     BUSINESS_NAME: z.string().default('Fieldhop'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     WEBHOOK_URL: z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL' }).optional(),

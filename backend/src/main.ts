@@ -37,7 +37,7 @@ process.on('uncaughtException', (error) => {
 });
 
 const server = await startProductionServer().catch(exitOnStartupError);
-// The listeners stay, so that a repeated signal does not cut the shutdown short.
+// The listeners remain registered, so that a repeated signal does not interrupt the shutdown.
 const shutdownRequest = new Promise((resolve) =>
   process.on('SIGTERM', resolve).on('SIGINT', resolve),
 );

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { Temporal } from 'temporal-polyfill';
 
 export const calendarDateSchema = z.iso
   .date('Must be an existing date as YYYY-MM-DD')
@@ -19,3 +20,8 @@ export const timeZoneSchema = z
       return z.NEVER;
     }
   });
+
+export function getLocalDate(time: Date, timeZone: string): Temporal.PlainDate {
+  const instant = Temporal.Instant.fromEpochMilliseconds(time.getTime());
+  return instant.toZonedDateTimeISO(timeZone).toPlainDate();
+}

@@ -11,7 +11,7 @@ const LISTEN_HEARTBEAT_INTERVAL_MS = 3000;
 
 class ConnectionTimeoutError extends Error {}
 
-// pg's own query_timeout leaves the connection open, so the pool would hand it out again.
+// pg's own query_timeout leaves the connection open, so the pool would reuse it.
 function createTimeoutSocket(): Socket {
   const socket = new Socket();
   return socket.setTimeout(CONNECTION_TIMEOUT_MS, () => {

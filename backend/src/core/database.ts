@@ -65,7 +65,7 @@ export async function getDatabaseTime(executor: Executor): Promise<Date> {
   return new Date(getOnlyRow(rows).now);
 }
 
-/** Builds a prepared statement once per database, for routes where query building dominates. */
+/** Calls `prepareQuery` once per database, for routes where query building dominates. */
 export function definePreparedQuery<Query>(
   prepareQuery: (database: Database) => Query,
 ): (database: Database) => Query {

@@ -7,7 +7,7 @@ import type { Mailer } from './mailer.js';
 import type { PushSender } from './push.js';
 import type { Realtime } from './realtime.js';
 
-/** What an entry point hands to `startServer`. */
+/** What an entry point passes to `startServer`. */
 export interface ServerDependencies {
   config: Config;
   database: Database;

@@ -12,3 +12,12 @@ it('gives each of several simultaneous lookups the worker of its own token', asy
 
   expect(workerIds).toEqual([second.id, undefined, first.id, second.id]);
 });
+
+it('refuses a revoked token that an earlier lookup accepted', async () => {
+  const worker = await createWorker();
+  await findWorkerIdByToken(database, worker.token);
+
+  await worker.client.delete('/api/auth/sessions/current');
+
+  expect(await findWorkerIdByToken(database, worker.token)).toBeUndefined();
+});

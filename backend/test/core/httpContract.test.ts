@@ -132,14 +132,14 @@ describe('pagination', () => {
   });
 
   it('does not shift the next page when an item is added', async () => {
-    const older = await createCategory();
+    const olderCategory = await createCategory();
     await createCategory();
     const { nextCursor } = await fetchPage('limit=1');
     await createCategory();
 
     const { items } = await fetchPage(`cursor=${nextCursor}`);
 
-    expect(items).toEqual([older]);
+    expect(items).toEqual([olderCategory]);
   });
 
   it.each([

@@ -84,18 +84,30 @@ describe.each(['reset', 'blackhole'] as const)('with a %s of every database conn
   });
 });
 
-it('answers 503 when PostgreSQL terminates every connection, then accepts the retry', async () => {
-  const { status, sendRequest, releaseLock } = await sendBlockedTransition();
+describe('when PostgreSQL terminates every connection', () => {
+  async function sendTerminatedRequest() {
+    const { status, sendRequest, releaseLock } = await sendBlockedTransition();
+    await queryRows(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = current_database() and application_name = $1`,
+      [testSettings.PGAPPNAME],
+    );
+    const firstStatus = await status;
+    await releaseLock();
+    return { firstStatus, sendRequest };
+  }
 
-  await queryRows(
-    `select pg_terminate_backend(pid) from pg_stat_activity
-     where datname = current_database() and application_name = $1`,
-    [testSettings.PGAPPNAME],
-  );
+  it('a request in flight gets 503', async () => {
+    const { firstStatus } = await sendTerminatedRequest();
 
-  expect(await status).toBe(503);
-  await releaseLock();
-  await expect.poll(sendRequest).toBe(200);
+    expect(firstStatus).toBe(503);
+  });
+
+  it('the retry of that request succeeds', async () => {
+    const { sendRequest } = await sendTerminatedRequest();
+
+    await expect.poll(sendRequest).toBe(200);
+  });
 });
 
 it('frees the locks of a transaction whose connection went silent', async () => {

@@ -22,11 +22,11 @@ function createSocketServer(url = databaseUrl) {
   const io = new Server(createServer(), { adapter: adapter.adapterFactory });
   const onListen = vi.fn();
   adapter.events.on('listen', onListen);
-  async function close() {
+  async function closeServer() {
     await io.close();
     await adapter.close();
   }
-  return { io, onListen, close, ready: once(adapter.events, 'listen') };
+  return { io, onListen, close: closeServer, ready: once(adapter.events, 'listen') };
 }
 
 async function startReceiver() {

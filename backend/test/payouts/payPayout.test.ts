@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { runTransaction } from '../../src/core/database.js';
-import { lockWorkerRow } from '../../src/modules/workers/workers.service.js';
 import { requireSuccess } from '../support/apiClient.js';
-import { database, queryRows } from '../support/database.js';
+import { raceForWorkerLock } from '../support/concurrency.js';
 import { getPayouts, getPendingPayout, requestPayment } from '../support/earnings.js';
 import { createCompletedJob, createStartedJob, submitOtp } from '../support/factories.js';
 
@@ -121,26 +119,6 @@ it("rejects a payment with the worker's token", async () => {
 });
 
 describe('while a job completes', () => {
-  async function countLockWaits() {
-    const rows = await queryRows(
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-    );
-    return rows.length;
-  }
-
-  /** Holds the worker's lock until every request waits for it, so their transactions overlap. */
-  async function sendOverlapping(workerId: string, senders: (() => Promise<unknown>)[]) {
-    const requests: Promise<unknown>[] = [];
-    await runTransaction(database, async (transaction) => {
-      await lockWorkerRow(transaction, workerId);
-      for (const sendRequest of senders) {
-        requests.push(sendRequest());
-        await expect.poll(countLockWaits).toBe(requests.length);
-      }
-    });
-    await Promise.all(requests);
-  }
-
   it.each(['payment', 'completion'])(
     'keeps the new invoice pending when the %s gets the lock first',
     async (firstRequest) => {
@@ -150,8 +128,9 @@ describe('while a job completes', () => {
         () => requireSuccess(requestPayment(payout.id, payout.invoiceIds)),
         () => requireSuccess(submitOtp(scenario, 'end', scenario.endOtp)),
       ];
+      const [sendFirst, sendSecond] = firstRequest === 'payment' ? senders : senders.toReversed();
 
-      await sendOverlapping(worker.id, firstRequest === 'payment' ? senders : senders.toReversed());
+      await raceForWorkerLock(worker.id, sendFirst, sendSecond);
 
       expect(await getPayouts(worker)).toMatchObject([
         { state: 'pending', amount: 2500, invoices: [{ jobId: scenario.job.id }] },

@@ -13,9 +13,9 @@ import { sendWorkerMessage } from './chat.service.js';
 import { chatSendSchema, type Message } from './chat.validation.js';
 
 type Acknowledgement = { message: Message } | { error: { code: ProblemCode } };
-type Acknowledge = (acknowledgement: Acknowledgement) => void;
+type AcknowledgementCallback = (acknowledgement: Acknowledgement) => void;
 
-function isAcknowledge(argument: unknown): argument is Acknowledge {
+function isCallback(argument: unknown): argument is AcknowledgementCallback {
   return typeof argument === 'function';
 }
 
@@ -50,7 +50,7 @@ export function registerChatHandlers(runtime: Runtime, socket: WorkerSocket): vo
   // The client chooses the arguments, so the payload or the callback may be missing.
   socket.on('chat:send', (...eventArguments: unknown[]) => {
     const [payload] = eventArguments;
-    const acknowledge = eventArguments.find(isAcknowledge);
+    const acknowledge = eventArguments.find(isCallback);
     void handleChatSend(runtime, socket, payload).catch(handleChatSendError).then(acknowledge);
   });
 }

@@ -1,6 +1,7 @@
 import { stringify, type Options } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
 
+import { getLocalDate } from '../../core/calendar.js';
 import { getDecimalCount } from '../../core/currency.js';
 import type { Runtime } from '../../core/runtime.js';
 import { invoices } from '../invoices/invoices.model.js';
@@ -8,7 +9,7 @@ import { jobs } from '../jobs/jobs.model.js';
 import { getPayoutStateExpression } from '../payouts/pendingPayout.service.js';
 import { completedJobEndTime, getCompletedJobFilter } from './earnings.service.js';
 import type { ExportQuery } from './earnings.validation.js';
-import { formatLocalDate, getExportInterval } from './periods.js';
+import { getExportInterval } from './periods.js';
 
 const CSV_OPTIONS: Options = {
   header: true,
@@ -63,7 +64,7 @@ export async function exportEarnings(
   const decimalCount = getDecimalCount(config.CURRENCY);
   const records = rows.map((row) => ({
     ...row,
-    date: formatLocalDate(row.endedAt, query.timeZone),
+    date: getLocalDate(row.endedAt, query.timeZone).toString(),
     subtotal: formatMajorUnits(row.subtotal, decimalCount),
     tax: formatMajorUnits(row.tax, decimalCount),
     total: formatMajorUnits(row.total, decimalCount),

@@ -14,11 +14,6 @@ export function toDate(time: Temporal.ZonedDateTime): Date {
   return new Date(time.epochMilliseconds);
 }
 
-export function formatLocalDate(time: Date, timeZone: string): string {
-  const instant = Temporal.Instant.fromEpochMilliseconds(time.getTime());
-  return instant.toZonedDateTimeISO(timeZone).toPlainDate().toString();
-}
-
 function createInterval(
   firstDay: Temporal.PlainDate,
   dayCount: number,

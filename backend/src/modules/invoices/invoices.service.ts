@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { TZDate } from '@date-fns/tz';
 import { minutesInHour } from 'date-fns/constants';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
+import { getLocalDate } from '../../core/calendar.js';
 import { getDatabaseTime, getOnlyRow, type Executor } from '../../core/database.js';
 import { createNotFoundError } from '../../core/errors.js';
 import type { Runtime } from '../../core/runtime.js';
@@ -57,7 +57,7 @@ export async function insertInvoice(
   { transaction, config }: UnitOfWork,
   { id, job, worker, charge, issuedAt }: NewInvoice,
 ): Promise<InvoiceRow> {
-  const year = new TZDate(issuedAt, config.BUSINESS_TIME_ZONE).getFullYear();
+  const { year } = getLocalDate(issuedAt, config.BUSINESS_TIME_ZONE);
   const invoice = {
     id,
     jobId: job.id,

@@ -61,7 +61,7 @@ jobRoutes.openapi(
     ...workerAudience,
     method: 'post',
     path: '/api/jobs/{id}/transitions',
-    summary: 'Set out, arrive or cancel',
+    summary: 'Change the state to en_route, arrived or cancelled',
     description:
       'Repeating a step changes nothing. Refusals: 409 `invalid_transition`, 422 `outside_arrival_radius`.',
     request: { params: idParamsSchema, body: defineJsonBody(transitionSchema) },

@@ -16,7 +16,7 @@ import { generateOtp, hashOtp, isCorrectOtp, MAX_OTP_ATTEMPTS, type OtpType } fr
 
 const REQUIRED_STATE_BY_OTP_TYPE = { start: 'arrived', end: 'in_progress' } as const;
 
-function isOtpSpent(job: JobRow, otpType: OtpType): boolean {
+function isOtpUsed(job: JobRow, otpType: OtpType): boolean {
   return job.state === 'completed' || (job.state === 'in_progress' && otpType === 'start');
 }
 
@@ -83,7 +83,7 @@ export async function verifyOtp(
     const isCorrect = isCorrectOtp(unit.config, job, otpType, code);
     // Only a used passcode is confirmed without costing an attempt. One that is not yet due gets
     // the same refusal whether it is correct or wrong.
-    if (isCorrect && isOtpSpent(job, otpType)) {
+    if (isCorrect && isOtpUsed(job, otpType)) {
       return getJobDetails(unit.transaction, jobId);
     }
     assertJobState(
@@ -105,7 +105,7 @@ export function reissueOtp(runtime: Runtime, jobId: string, otpType: OtpType): P
   return runUnitOfWork(runtime, async ({ transaction, config }) => {
     const job = await lockJobRow(transaction, jobId);
     const state = getEffectiveJobState(job, await getDatabaseTime(transaction));
-    const allowedStates = isOtpSpent(job, otpType) ? [] : [...UNASSIGNED_STATES, ...ACTIVE_STATES];
+    const allowedStates = isOtpUsed(job, otpType) ? [] : [...UNASSIGNED_STATES, ...ACTIVE_STATES];
     assertJobState(state, allowedStates, `reissue the ${otpType} passcode`);
 
     const code = generateOtp(
