@@ -1,18 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSwipeToDismiss } from './useSwipeToDismiss';
+
+const DRAG_HANDLE_WIDTH = 36;
 
 interface BottomSheetProps {
   isVisible: boolean;
   title: string;
-  /** Called by the close button, the backdrop, Android's back button and VoiceOver's escape. */
+  /** Called by the close button, a swipe, the backdrop, Android's back and VoiceOver's escape. */
   onClose: () => void;
   children: ReactNode;
   footer?: ReactNode;
@@ -27,6 +31,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const { gesture, swipeStyle } = useSwipeToDismiss('down', onClose);
 
   return (
     <Modal
@@ -38,37 +43,43 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      {/* On Android, a Modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
         >
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.section, Boolean(footer) && styles.contentAboveFooter]}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}
           >
-            {children}
-          </ScrollView>
-          {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
-        </View>
-      </KeyboardAvoidingView>
+            <GestureDetector gesture={gesture}>
+              <View style={styles.header}>
+                <View style={styles.dragHandle} />
+                <AppText role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.section, Boolean(footer) && styles.contentAboveFooter]}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -91,6 +102,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: '50%',
+    width: DRAG_HANDLE_WIDTH,
+    height: 4,
+    marginLeft: -DRAG_HANDLE_WIDTH / 2,
+    borderRadius: 2,
+    backgroundColor: colors.controlOutline,
   },
   title: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
