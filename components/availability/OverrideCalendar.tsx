@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
 
 import { Icon } from '@/components/ui/Icon';
 import { colors, fontFamilies, sizes, textColors, tones } from '@/constants/theme';
+import { getCalendarNames } from '@/utils/calendarNames';
 import { formatIsoDate } from '@/utils/dateFormats';
+import { DEVICE_LOCALE } from '@/utils/locale';
 
 const MONDAY = 1;
+
+LocaleConfig.locales[DEVICE_LOCALE] = getCalendarNames(DEVICE_LOCALE);
+LocaleConfig.defaultLocale = DEVICE_LOCALE;
 
 // The library's Theme type omits the stylesheet override keys that its documentation describes.
 const calendarTheme: CalendarProps['theme'] & Record<`stylesheet.${string}`, object> = {
@@ -41,11 +46,14 @@ export function OverrideCalendar({
   markedDates,
   onSelectDate,
 }: OverrideCalendarProps): ReactElement {
+  const today = formatIsoDate(new Date());
+
   return (
     <Calendar
       theme={calendarTheme}
       firstDay={MONDAY}
-      minDate={formatIsoDate(new Date())}
+      initialDate={today}
+      minDate={today}
       hideExtraDays
       style={styles.calendar}
       disableAllTouchEventsForDisabledDays
