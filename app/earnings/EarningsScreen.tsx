@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment } from '@/components/earnings/CardSegment';
 import { EarningsJobRow } from '@/components/earnings/EarningsJobRow';
 import { EarningsStatistics } from '@/components/earnings/EarningsStatistics';
 import { ExportSheet } from '@/components/earnings/ExportSheet';
-import { PagedList } from '@/components/earnings/PagedList';
 import { PeriodCard } from '@/components/earnings/PeriodCard';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';

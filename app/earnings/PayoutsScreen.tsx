@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { CardSegment } from '@/components/earnings/CardSegment';
-import { PagedList } from '@/components/earnings/PagedList';
 import { PayoutListRow } from '@/components/earnings/PayoutListRow';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { PagedList } from '@/components/earnings/PagedList';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { TicketCard } from '@/components/support/TicketCard';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTicketCounts, useTickets } from '@/hooks/support/useTickets';

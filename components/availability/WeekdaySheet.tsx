@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { spacing } from '@/constants/theme';
 import type { TimeRange } from '@/types/models';
 import { toggleItem } from '@/utils/selection';
 import { isValidRange, WEEKDAYS } from '@/utils/workingHours';
@@ -45,7 +45,7 @@ export function WeekdaySheet(props: WeekdaySheetProps): ReactElement {
         onChange={(nextRanges) => onChange([weekday], nextRanges)}
       />
       <SectionHeader title="Copy to other days" />
-      <View style={styles.chips}>
+      <ChipGroup>
         {otherWeekdays.map((otherWeekday) => (
           <Chip
             key={otherWeekday}
@@ -56,12 +56,11 @@ export function WeekdaySheet(props: WeekdaySheetProps): ReactElement {
             style={styles.chip}
           />
         ))}
-      </View>
+      </ChipGroup>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1, flexBasis: '30%' },
+  chip: { flexBasis: '30%' },
 });

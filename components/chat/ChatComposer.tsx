@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { MessageComposer } from '@/components/ui/MessageComposer';
 import { spacing } from '@/constants/theme';
 import { useChatComposer } from '@/hooks/chat/useChatComposer';
 import type { Job } from '@/types/models';
-
-import { MessageComposer } from './MessageComposer';
 
 function getQuickReplies({ state }: Job): string[] {
   switch (state) {
@@ -34,12 +33,7 @@ export function ChatComposer({ job }: { job: Job }): ReactElement {
           contentContainerStyle={styles.quickReplyContent}
         >
           {getQuickReplies(job).map((reply) => (
-            <Chip
-              key={reply}
-              label={reply}
-              onPress={() => sendQuickReply(reply)}
-              style={styles.chip}
-            />
+            <Chip key={reply} label={reply} onPress={() => sendQuickReply(reply)} />
           ))}
         </ScrollView>
       )}
@@ -51,5 +45,4 @@ export function ChatComposer({ job }: { job: Job }): ReactElement {
 const styles = StyleSheet.create({
   quickReplies: { marginHorizontal: -spacing.gutter },
   quickReplyContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  chip: { flexGrow: 1 },
 });

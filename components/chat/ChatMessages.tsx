@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MessageList } from '@/components/ui/MessageList';
 import type { ChatThread } from '@/hooks/chat/useChatThread';
 import { isConnectionError } from '@/services/api/apiError';
-
-import { MessageList } from './MessageList';
 
 interface ChatMessagesProps {
   thread: ChatThread;

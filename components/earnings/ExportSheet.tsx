@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FieldError } from '@/components/ui/FieldError';
-import { spacing } from '@/constants/theme';
 import { useExportEarnings } from '@/hooks/earnings/useExportEarnings';
 import { getErrorMessage } from '@/services/api/errorMessages';
 import { formatDate } from '@/utils/dateFormats';
@@ -49,7 +48,7 @@ export function ExportSheet({ period, today, onClose }: ExportSheetProps): React
       <AppText variant="secondary" color="secondary">
         A spreadsheet with one row for each invoice, with its tax and payout.
       </AppText>
-      <View role="radiogroup" aria-label="Dates to export" style={styles.options}>
+      <ChipGroup role="radiogroup" aria-label="Dates to export">
         {EXPORT_RANGE_KEYS.map((key) => (
           <Chip
             key={key}
@@ -59,7 +58,7 @@ export function ExportSheet({ period, today, onClose }: ExportSheetProps): React
             onPress={() => setSelectedKey(key)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Card>
         <DetailRow label="From" value={formatDate(selectedRange.firstDay, 'fullDate')} />
         <DetailRow label="To" value={formatDate(selectedRange.lastDay, 'fullDate')} />
@@ -67,7 +66,3 @@ export function ExportSheet({ period, today, onClose }: ExportSheetProps): React
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

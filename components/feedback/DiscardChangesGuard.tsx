@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
 
 /** Asks before any way of leaving the screen, Android's back button included, loses typed input. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
@@ -9,6 +11,10 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  function keepEditing(): void {
+    setBlockedAction(null);
+  }
 
   function discardChanges(): void {
     setBlockedAction(null);
@@ -18,15 +24,18 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   }
 
   return (
-    <ConfirmSheet
+    <BottomSheet
       isVisible={blockedAction !== null}
       title="Discard changes?"
-      message="What you entered here hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(null)}
-    />
+      onClose={keepEditing}
+      footer={
+        <>
+          <Button label="Discard" variant="danger" onPress={discardChanges} />
+          <Button label="Keep editing" variant="outline" onPress={keepEditing} />
+        </>
+      }
+    >
+      <AppText color="label">What you entered here hasn’t been saved.</AppText>
+    </BottomSheet>
   );
 }

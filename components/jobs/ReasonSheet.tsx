@@ -2,14 +2,13 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextField } from '@/components/ui/TextField';
-import { spacing } from '@/constants/theme';
 import { countCharacters } from '@/utils/text';
 
 const MAX_REASON_LENGTH = 500;
@@ -89,7 +88,7 @@ export function ReasonSheet({
         error={error?.message}
         returnKeyType="done"
       />
-      <View role="radiogroup" aria-label="Common reasons" style={styles.suggestions}>
+      <ChipGroup role="radiogroup" aria-label="Common reasons">
         {suggestedReasons.map((reason) => (
           <Chip
             key={reason}
@@ -99,11 +98,7 @@ export function ReasonSheet({
             onPress={() => onChange(reason)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { QueryFallback } from '@/components/feedback/QueryFallback';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldError } from '@/components/ui/FieldError';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { spacing } from '@/constants/theme';
 import { useCategories } from '@/hooks/worker/useCategories';
 import type { ProfileFormControl } from '@/hooks/worker/useProfileForm';
 import { toggleItem } from '@/utils/selection';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 export function SkillsField({ control }: { control: ProfileFormControl }): ReactElement {
   const categoriesQuery = useCategories();
   const { field, fieldState } = useController({ control, name: 'skills' });
   const { data: categories } = categoriesQuery;
-  const { fontScale } = useWindowDimensions();
 
   return (
     <>
@@ -33,7 +30,7 @@ export function SkillsField({ control }: { control: ProfileFormControl }): React
           action={{ label: 'Check again', onPress: categoriesQuery.refetch }}
         />
       )}
-      <View style={styles.chips}>
+      <ChipGroup>
         {categories?.map(({ id, name, icon }) => (
           <Chip
             key={id}
@@ -42,21 +39,15 @@ export function SkillsField({ control }: { control: ProfileFormControl }): React
             icon={`${icon}-outline`}
             isSelected={field.value.includes(id)}
             onPress={() => field.onChange(toggleItem(field.value, id))}
-            style={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullWidthChip : styles.chip}
+            style={styles.chip}
           />
         ))}
-      </View>
+      </ChipGroup>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
-  },
-  chip: { width: '48.5%' },
-  fullWidthChip: { width: '100%' },
+  // Two columns. A longer name takes a whole row.
+  chip: { minWidth: '48%' },
 });

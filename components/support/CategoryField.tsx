@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { spacing } from '@/constants/theme';
 import type { TicketFieldProps } from '@/hooks/support/useTicketForm';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { APPEARANCE_BY_CATEGORY, TICKET_CATEGORIES } from '@/utils/tickets';
 
 export function CategoryField({ control, disabled }: TicketFieldProps): ReactElement {
   const { field } = useController({ control, name: 'category' });
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <>
       <SectionHeader title="Category" />
-      <View role="radiogroup" aria-label="Category" style={styles.chips}>
+      <ChipGroup role="radiogroup" aria-label="Category">
         {TICKET_CATEGORIES.map((category) => (
           <Chip
             key={category}
@@ -23,15 +25,14 @@ export function CategoryField({ control, disabled }: TicketFieldProps): ReactEle
             isSelected={field.value === category}
             disabled={disabled}
             onPress={() => field.onChange(category)}
-            style={styles.chip}
+            style={isNarrow && styles.halfWidthChip}
           />
         ))}
-      </View>
+      </ChipGroup>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { flexGrow: 1 },
+  halfWidthChip: { minWidth: '48%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MessageComposer } from '@/components/chat/MessageComposer';
 import { AppText } from '@/components/ui/AppText';
+import { MessageComposer } from '@/components/ui/MessageComposer';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { useTicketReply } from '@/hooks/support/useTicketReply';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MessageList } from '@/components/chat/MessageList';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { MessageList } from '@/components/ui/MessageList';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { spacing } from '@/constants/theme';
 import { useClosedThreadDraft } from '@/hooks/chat/useDraft';

@@ -32,7 +32,6 @@ interface ButtonProps {
   onPress: () => unknown;
   variant?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
-  trailingIcon?: IconName;
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -45,7 +44,6 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  trailingIcon,
   isCompact = false,
   isLoading = false,
   disabled = false,
@@ -91,7 +89,6 @@ export function Button({
       >
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={contentColor} />}
     </PressableScale>
   );
 }

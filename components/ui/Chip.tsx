@@ -56,6 +56,8 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.chip,
     borderWidth: 1,
     borderColor: colors.border,
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   },
   selected: {
     paddingHorizontal: spacing.md - 1,
+    paddingVertical: spacing.sm - 1,
     borderWidth: 2,
     borderColor: tones.primary.fill,
     backgroundColor: tones.primary.tint,

@@ -6,14 +6,12 @@ import { radii, spacing } from '@/constants/theme';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 
-interface SkeletonListProps {
-  rowCount?: number;
-}
+const ROW_COUNT = 3;
 
-export function SkeletonList({ rowCount = 3 }: SkeletonListProps): ReactElement {
+export function SkeletonList(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading" aria-busy style={styles.list}>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.row}>
           <Skeleton width={48} height={48} radius={radii.tile} />
           <View style={styles.lines}>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { colors, radii, spacing, tones, type TextColor } from '@/constants/theme';
 import type { IconName } from '@/types/icons';
 import { formatDay, formatTime } from '@/utils/dateFormats';
 import type { MessageRow } from '@/utils/messageRows';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface MessageBubbleProps {
   row: MessageRow;

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { Button } from './Button';
+import { useRefreshControl } from './useRefreshControl';
 
 type ListProps = 'renderItem' | 'getItemType' | 'ListHeaderComponent' | 'ListEmptyComponent';
 
@@ -33,6 +34,7 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
+      contentContainerStyle={styles.content}
       showsVerticalScrollIndicator={false}
       // The default would scroll the header away when a row is inserted at the top.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -49,3 +51,7 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

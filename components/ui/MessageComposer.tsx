@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { FieldError } from '@/components/ui/FieldError';
-import { IconButton } from '@/components/ui/IconButton';
 import {
   colors,
   fontFamilies,
@@ -16,6 +13,10 @@ import {
 } from '@/constants/theme';
 import { MAX_MESSAGE_LENGTH } from '@/utils/messageRows';
 import { countCharacters } from '@/utils/text';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { IconButton } from './IconButton';
 
 const COUNTER_MIN_LENGTH = 1800;
 const TOO_LONG_MESSAGE = `Too long to send. Use at most ${MAX_MESSAGE_LENGTH} characters.`;
