@@ -67,6 +67,9 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
 
+/** `maxFontSizeMultiplier` for display text, and for text that does not scroll, such as a header. */
+export const LIMITED_FONT_SCALE = 1.4;
+
 /** `maxFontSizeMultiplier` for text inside a shape of fixed size, such as a ring or a tab. */
 export const FIXED_SHAPE_FONT_SCALE = 1.2;
 

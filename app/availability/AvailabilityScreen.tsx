@@ -29,15 +29,17 @@ export function AvailabilityScreen({ navigation }: ScreenProps<'Availability'>):
       banner={<ConnectionBanner />}
       onRefresh={availabilityQuery.refetch}
       footer={
-        <>
-          <FieldError message={draft.errorMessage} />
-          <Button
-            label="Save hours"
-            disabled={!draft.canSave}
-            isLoading={draft.isSaving}
-            onPress={draft.saveHours}
-          />
-        </>
+        availability && (
+          <>
+            <FieldError message={draft.errorMessage} />
+            <Button
+              label="Save hours"
+              disabled={!draft.canSave}
+              isLoading={draft.isSaving}
+              onPress={draft.saveHours}
+            />
+          </>
+        )
       }
     >
       {availability === undefined ? (

@@ -122,6 +122,16 @@ describe('with notifications denied', () => {
     ).toBeVisible();
   });
 
+  it('moves the explanation below the offers', async () => {
+    publishOffer(await launchWithDeniedNotifications());
+    await screen.findByRole('button', OFFER_CARD);
+    await screen.findByText('Notifications are off');
+
+    const [firstText] = screen.getAllByText(/Expected pay|Notifications are off/);
+
+    expect(firstText).toHaveTextContent('Expected pay');
+  });
+
   it('still lists offers', async () => {
     publishOffer(await launchWithDeniedNotifications());
 

@@ -4,13 +4,14 @@ import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { LockNotice } from '@/components/jobs/LockNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useOpenJobTab } from '@/hooks/jobs/useOpenJobTab';
 import { useRequestExtension } from '@/hooks/jobs/useRequestExtension';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { showErrorToast } from '@/stores/toastStore';
+import { getErrorMessage } from '@/services/api/errorMessages';
 import type { ExtensionOption } from '@/types/models';
 import { formatTime } from '@/utils/dateFormats';
 import type { RunningJob } from '@/utils/jobState';
@@ -34,10 +35,12 @@ export function ExtendTimeView({ job }: { job: RunningJob }): ReactElement {
   const selectedMinutes = isAwaitingDecision ? latestExtension.minutes : chosenMinutes;
   const selectedOption = options.find(({ minutes }) => minutes === selectedMinutes) ?? options[0];
 
+  const errorMessage =
+    extensionRequest.error && getErrorMessage(extensionRequest.error, 'request more time');
+
+  // Button ignores a second tap until the promise settles.
   function requestExtension(option: ExtensionOption): Promise<unknown> {
-    return extensionRequest
-      .mutateAsync(option)
-      .catch((error: unknown) => showErrorToast(error, 'request more time'));
+    return Promise.allSettled([extensionRequest.mutateAsync(option)]);
   }
 
   return (
@@ -52,11 +55,14 @@ export function ExtendTimeView({ job }: { job: RunningJob }): ReactElement {
       banner={<ConnectionBanner />}
       footer={
         selectedOption && !isAwaitingDecision ? (
-          <Button
-            label={`Request ${selectedOption.minutes} more minutes`}
-            isLoading={extensionRequest.isPending}
-            onPress={() => requestExtension(selectedOption)}
-          />
+          <>
+            <FieldError message={errorMessage} />
+            <Button
+              label={`Request ${selectedOption.minutes} more minutes`}
+              isLoading={extensionRequest.isPending}
+              onPress={() => requestExtension(selectedOption)}
+            />
+          </>
         ) : (
           <Button key="back" label="Back to job" onPress={openJobTab} />
         )

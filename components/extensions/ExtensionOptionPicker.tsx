@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { colors, radii, spacing, tones } from '@/constants/theme';
+import { colors, FIXED_SHAPE_FONT_SCALE, radii, spacing, tones } from '@/constants/theme';
 import { playSelectionHaptic } from '@/services/haptics';
 import type { ExtensionOption } from '@/types/models';
 import { formatMoney } from '@/utils/money';
@@ -59,6 +59,9 @@ export function ExtensionOptionPicker({
           variant="label"
           color={isSelected ? 'primary' : 'secondary'}
           align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
           style={styles.charge}
         >
           {chargeText}

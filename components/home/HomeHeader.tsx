@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,24 +7,22 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors, FIXED_SHAPE_FONT_SCALE, spacing } from '@/constants/theme';
 import { useEarnings } from '@/hooks/earnings/useEarnings';
 import { useOfferReadiness } from '@/hooks/home/useOfferReadiness';
-import { useNow } from '@/hooks/useNow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useToday } from '@/hooks/useToday';
 import { useWorker } from '@/hooks/worker/useWorker';
 import { formatDate } from '@/utils/dateFormats';
 import { formatMoney } from '@/utils/money';
 
-const DATE_CHECK_INTERVAL_MS = 30_000;
-// In a lower window the totals shrink, to leave more room for the offers.
-const COMPACT_WINDOW_HEIGHT = 640;
-
 function DailyTotal({ label, value }: { label: string; value?: string | number }): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  // Smaller totals leave more room for the offers.
+  const isShortWindow = useIsShortWindow();
   const textLimits = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_SHAPE_FONT_SCALE };
   return (
     <View accessible aria-label={`${label}: ${value ?? 'not loaded'}`} style={styles.total}>
       <AppText variant="secondary" color="headerSubtitle" {...textLimits}>
         {label}
       </AppText>
-      <AppText variant={isCompact ? 'heading' : 'display'} adjustsFontSizeToFit {...textLimits}>
+      <AppText variant={isShortWindow ? 'heading' : 'display'} adjustsFontSizeToFit {...textLimits}>
         {value ?? '–'}
       </AppText>
     </View>
@@ -33,7 +31,7 @@ function DailyTotal({ label, value }: { label: string; value?: string | number }
 
 export function HomeHeader(): ReactElement {
   const { name, status } = useWorker();
-  const today = new Date(useNow(DATE_CHECK_INTERVAL_MS));
+  const today = useToday();
   const { data: earnings } = useEarnings('day', today);
   const { readiness } = useOfferReadiness();
   const onlineTone = status === 'online' && readiness === 'ready' ? 'success' : 'warning';

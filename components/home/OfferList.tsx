@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { spacing } from '@/constants/theme';
 import { useOpenOffers } from '@/hooks/offers/useOffers';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSession } from '@/hooks/useSession';
 import { useWorker } from '@/hooks/worker/useWorker';
 import type { Offer, Worker } from '@/types/models';
@@ -31,6 +32,7 @@ function renderOffer({ item }: { item: Offer }): ReactElement {
 export function OfferList(): ReactElement {
   const { queryClient } = useSession();
   const worker = useWorker();
+  const isShortWindow = useIsShortWindow();
   const offersQuery = useOpenOffers();
   const refreshControl = useRefreshControl(() => queryClient.invalidateQueries());
   const offers = worker.status === 'busy' ? [] : (offersQuery.data ?? []);
@@ -50,8 +52,9 @@ export function OfferList(): ReactElement {
         <View style={styles.header}>
           <LocationNotice />
           <ActiveJobCard />
-          <NotificationNotice />
-          {offers.length > 0 && (
+          {offers.length === 0 ? (
+            <NotificationNotice />
+          ) : (
             <SectionHeader
               isLarge
               title="Open offers"
@@ -60,13 +63,16 @@ export function OfferList(): ReactElement {
           )}
         </View>
       }
+      // Above the offers, the notice would push them out of view on a small phone.
+      ListFooterComponent={offers.length > 0 ? <NotificationNotice /> : null}
+      ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={
         <View style={styles.empty}>
           {isAwaitingOffers ? (
             <QueryFallback query={offersQuery} />
           ) : (
             <EmptyState
-              icon="file-tray-outline"
+              icon={isShortWindow ? undefined : 'file-tray-outline'}
               title="No offers"
               message={getEmptyMessage(worker)}
             />
@@ -79,6 +85,7 @@ export function OfferList(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  footer: { paddingTop: spacing.md },
   content: { flexGrow: 1 },
   empty: { flexGrow: 1, paddingTop: spacing.md },
 });

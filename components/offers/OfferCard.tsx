@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Offer } from '@/types/models';
 import { formatDayAndTime } from '@/utils/dateFormats';
 import { formatDuration } from '@/utils/measurements';
@@ -17,6 +18,7 @@ import { formatOfferDistance, getOfferLifetimeMs } from '@/utils/offers';
 
 export function OfferCard({ offer }: { offer: Offer }): ReactElement {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowWindow();
   const areaText = `${offer.addressArea} · ${formatOfferDistance(offer)}`;
   const payText = formatMoney(offer.estimatedSubtotal, offer.currency);
   const timeText = formatDayAndTime(offer.scheduledAt);
@@ -29,7 +31,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
     >
       <SummaryRow
         isLarge
-        icon={offer.category.icon}
+        icon={isNarrow ? undefined : offer.category.icon}
         title={offer.category.name}
         subtitle={areaText}
         trailing={

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import {
+  LIMITED_FONT_SCALE,
   MAX_FONT_SCALE,
   textColors,
   typography,
@@ -24,7 +25,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: textColors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fontFamilies, radii, spacing, tones, type Tone } from '@/constants/theme';
+import {
+  colors,
+  fontFamilies,
+  LIMITED_FONT_SCALE,
+  radii,
+  spacing,
+  tones,
+  type Tone,
+} from '@/constants/theme';
 import type { IconName } from '@/types/icons';
 
 import { AppText } from './AppText';
@@ -22,7 +30,12 @@ export function Banner({ message, icon, tone = 'warning' }: BannerProps): ReactE
     <View accessible role="status" style={styles.banner}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: tones[tone].tint }]} />
       {icon && <Icon name={icon} size={16} color={tone} />}
-      <AppText variant="secondary" color={tone} style={styles.message}>
+      <AppText
+        variant="secondary"
+        color={tone}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
@@ -33,7 +46,7 @@ const styles = StyleSheet.create({
   banner: {
     marginTop: spacing.md,
     marginHorizontal: spacing.gutter,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',

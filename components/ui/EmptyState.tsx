@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { IconTile } from './IconTile';
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   message?: string;
   tone?: Tone;
@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size="hero" />
+      {icon && <IconTile icon={icon} tone={tone} size="hero" />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}

@@ -9,11 +9,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { useRefreshControl } from './useRefreshControl';
 
 // Measured from the caret, so it covers the rest of the focused field and its error text.
-const CARET_BOTTOM_MARGIN = 64;
+const CARET_MARGIN = 120;
+const SHORT_WINDOW_CARET_MARGIN = 64;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -36,23 +38,24 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomInset = useContext(TabBarLayoutContext)?.height ?? insets.bottom;
+  const caretMargin = useIsShortWindow() ? SHORT_WINDOW_CARET_MARGIN : CARET_MARGIN;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, !footer && { paddingBottom: bottomInset }]}>
       {header}
       {banner}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={CARET_BOTTOM_MARGIN + (footer ? footerHeight : 0)}
+          bottomOffset={caretMargin + (footer ? footerHeight : 0)}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: footer ? spacing.xs : bottomInset + spacing.lg },
+            { paddingBottom: footer ? spacing.xs : spacing.lg },
           ]}
         >
           {children}
@@ -61,7 +64,7 @@ export function Screen({
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={footer ? footerHeight : 0}
-          style={[styles.fill, !footer && { marginBottom: bottomInset }]}
+          style={styles.fill}
         >
           <View style={[styles.content, styles.fill]}>{children}</View>
         </KeyboardAvoidingView>

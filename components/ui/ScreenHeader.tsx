@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { GradientHeader } from './GradientHeader';
 import { IconButton } from './IconButton';
 
 // The header does not scroll, so its height is limited to leave room for the content.
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: LIMITED_FONT_SCALE };
 
 interface ScreenHeaderProps {
   title: string;
@@ -39,7 +39,7 @@ export function ScreenHeader({
         {onClose && <IconButton variant="header" icon="close" label="Close" onPress={onClose} />}
         {leading}
         <View style={styles.text}>
-          <AppText role="heading" variant="title" {...TEXT_LIMITS}>
+          <AppText role="heading" variant="title" {...TEXT_LIMITS} numberOfLines={children ? 1 : 2}>
             {title}
           </AppText>
           {subtitle ? (

@@ -53,6 +53,9 @@ export function Stepper({ steps, currentIndex }: StepperProps): ReactElement {
   const stepWidth = (width - 2 * spacing.gutter) / steps.length;
   const canFitLabels = stepWidth >= MIN_LABEL_WIDTH * fontScale;
 
+  // The last step is an outcome, so reaching it completes it.
+  const markedIndex = currentIndex === steps.length - 1 ? steps.length : currentIndex;
+
   /** Renders one half of the line that leads to the step at `targetIndex`. */
   function renderConnector(targetIndex: number): ReactElement {
     const isVisible = targetIndex > 0 && targetIndex < steps.length;
@@ -72,7 +75,7 @@ export function Stepper({ steps, currentIndex }: StepperProps): ReactElement {
           <View key={label} style={styles.step}>
             <View style={styles.track}>
               {renderConnector(index)}
-              <StepMarker index={index} currentIndex={currentIndex} />
+              <StepMarker index={index} currentIndex={markedIndex} />
               {renderConnector(index + 1)}
             </View>
             {canFitLabels && (

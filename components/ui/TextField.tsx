@@ -11,6 +11,7 @@ import {
   textColors,
   tones,
 } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { IconName } from '@/types/icons';
 
 import { AppText } from './AppText';
@@ -37,6 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isShortWindow = useIsShortWindow();
   const hasFooter = Boolean(error || hint || counterText);
 
   return (
@@ -74,6 +76,7 @@ export function TextField({
             styles.input,
             icon && styles.inputWithIcon,
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && !isShortWindow && styles.tall,
           ]}
         />
       </View>
@@ -125,12 +128,12 @@ const styles = StyleSheet.create({
   },
   inputWithIcon: { paddingStart: sizes.touchTarget },
   multiline: {
-    minHeight: 128,
     maxHeight: 200,
     paddingTop: spacing.lg,
     paddingBottom: spacing.lg,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: 128 },
   footer: { flexDirection: 'row', gap: spacing.md },
   message: { flex: 1 },
 });
