@@ -18,7 +18,7 @@ it('upgrades a foreground-only permission through the system prompt', async () =
 
   await pressControl('button', 'Allow all the time');
 
-  expect(await screen.findByText('Allowed all the time')).toBeVisible();
+  expect(await screen.findByText('Always allowed')).toBeVisible();
 });
 
 it.each([

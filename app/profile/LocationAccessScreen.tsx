@@ -18,7 +18,7 @@ const NOTICE_BY_LEVEL: Record<AccessLevel, ComponentProps<typeof NoticeCard>> = 
   background: {
     icon: 'checkmark-circle',
     tone: 'success',
-    title: 'Allowed all the time',
+    title: 'Always allowed',
     message: 'Your location stays up to date while you’re online, even outside the app.',
   },
   foreground: {

@@ -14,7 +14,7 @@ export function JobTermsCard({ job }: { job: Job }): ReactElement {
   return (
     <Card>
       <DetailRow label="Scheduled" value={formatDayAndTime(job.scheduledAt)} />
-      <DetailRow label="Estimate" value={formatDuration(job.estMinutes)} />
+      <DetailRow label="Est. duration" value={formatDuration(job.estMinutes)} />
       <DetailRow label="Rate" value={`${baseFee} + ${hourlyRate}/h`} />
     </Card>
   );

@@ -6,14 +6,14 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { LocationAccess } from '@/services/appServices';
 
 const LABEL_BY_PERMISSION: Record<LocationAccess['permission'], string> = {
-  undetermined: 'Not set up yet',
+  undetermined: 'Not allowed yet',
   denied: 'Not allowed',
   foreground: 'Only while using the app',
   background: 'Always allowed',
 };
 
 function formatAccess({ permission, isServiceEnabled }: LocationAccess): string {
-  return isServiceEnabled ? LABEL_BY_PERMISSION[permission] : 'Turned off on this phone';
+  return isServiceEnabled ? LABEL_BY_PERMISSION[permission] : 'Switched off on this phone';
 }
 
 export function LocationAccessRow(): ReactElement {
