@@ -93,6 +93,24 @@ it('takes the winner to the job when the alert is opened again', async () => {
   expect(screen.queryByText('Job no longer available')).not.toBeOnTheScreen();
 });
 
+it('sends no Accept while a queued cancellation cannot be sent', async () => {
+  const { phone, acceptRoute } = await openOffer();
+  phone.server.overrideRoute('POST /api/jobs/job-1/transitions', {
+    status: 503,
+    code: 'service_unavailable',
+  });
+  await phone.getSession().statusOutbox.enqueue({
+    type: 'job_transition',
+    jobId: 'job-1',
+    transition: { state: 'cancelled', reason: 'Flat tyre' },
+  });
+
+  await pressControl('button', 'Accept');
+  await screen.findByText(/having trouble/);
+
+  expect(phone.server.getRequests(acceptRoute)).toEqual([]);
+});
+
 it('accepts while the phone wrongly reports no connection', async () => {
   const { phone } = await openOffer();
   act(() => phone.services.connectivity.setConnected(false));

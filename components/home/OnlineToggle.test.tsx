@@ -112,6 +112,18 @@ describe('going online', () => {
     expect(await screen.findByText('Connection needed to go online')).toBeVisible();
   });
 
+  it('is not sent while a queued go-offline cannot be sent', async () => {
+    const { server } = await launchReadyApp();
+    server.overrideRoute('PUT /api/me/status', { status: 503, code: 'service_unavailable' });
+    await pressControl('radio', 'Offline');
+    await screen.findByText('You’re offline · waiting to send');
+
+    await pressControl('radio', 'Online');
+    await screen.findByText(/having trouble/);
+
+    expect(server.getRequests('PUT /api/me/status')).not.toContainEqual({ status: 'online' });
+  });
+
   it('warns outside working hours and still goes online', async () => {
     const weekday = (new Date().getDay() + 3) % 7;
     await launchOnlineApp({
