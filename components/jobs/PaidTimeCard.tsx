@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNow } from '@/hooks/useNow';
 import { formatTime } from '@/utils/dateFormats';
 import type { RunningJob } from '@/utils/jobState';
@@ -25,6 +26,7 @@ export function PaidTimeCard({ job }: { job: RunningJob }): ReactElement {
   const navigation = useAppNavigation();
   const nowMs = useNow(millisecondsInSecond);
   const { phase, elapsedMinutes, remainingMinutes, progress, subtotal } = getPaidTime(job, nowMs);
+  const figureVariant = useIsNarrowWindow() ? 'title' : 'display';
   const tone = TONE_BY_PHASE[phase];
   const [latestExtension] = job.extensions;
   useAnnouncement(ANNOUNCEMENT_BY_PHASE[phase]);
@@ -36,13 +38,13 @@ export function PaidTimeCard({ job }: { job: RunningJob }): ReactElement {
           <AppText variant="secondary" color="secondary">
             Elapsed
           </AppText>
-          <AppText variant="display">{elapsedMinutes} min</AppText>
+          <AppText variant={figureVariant}>{elapsedMinutes} min</AppText>
         </View>
         <View accessible style={styles.endColumn}>
           <AppText variant="secondary" color="secondary">
             Pay so far
           </AppText>
-          <AppText variant="display" color="success">
+          <AppText variant={figureVariant} color="success">
             {formatMoney(subtotal, job.currency)}
           </AppText>
         </View>

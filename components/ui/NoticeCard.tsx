@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import type { Tone } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { IconName } from '@/types/icons';
 
 import { Badge } from './Badge';
@@ -27,10 +28,12 @@ export function NoticeCard({
   action,
   children,
 }: NoticeCardProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+
   return (
     <Card tone={tone}>
       <SummaryRow
-        icon={icon}
+        icon={isNarrow && badgeLabel ? undefined : icon}
         tone={tone}
         title={title}
         subtitle={message}
