@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { buildJob, getTimestamp, SITE } from '@/dev/fakes/server/records';
 import { getPositionNorthOfSite } from '@/dev/testing/jobFixtures';
@@ -6,6 +7,8 @@ import { createPhoneWithJob, launchOnJobTab, openJob, openMap } from '@/dev/test
 import { pressControl } from '@/dev/testing/testPhone';
 import { getRouteKey } from '@/services/queries/routeQueries';
 import type { Route } from '@/types/models';
+
+jest.mock('expo-keep-awake');
 
 const ORIGIN = getPositionNorthOfSite(3500);
 const OFF_ROUTE_POSITION = getPositionNorthOfSite(1500);
@@ -38,6 +41,15 @@ async function openRoadRoute() {
   const getRouteRequests = () => phone.server.getRequests(`POST /api/jobs/${job.id}/route`);
   return { job, phone, getRouteRequests };
 }
+
+it('keeps the display awake', async () => {
+  await openJobWithRoadRoute();
+  jest.mocked(useKeepAwake).mockClear();
+
+  await openMap();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
 
 it('shows the distance along a road route', async () => {
   await openRoadRoute();
