@@ -26,12 +26,13 @@ export interface FakeServices extends AppServices {
   fileSharing: FakeFileSharing;
   systemSettings: FakeSystemSettings;
   crashReporter: FakeCrashReporter;
-  /** Closes the push socket and clears the notification timers. Call it after each test. */
+  /** Closes the push socket and clears the timers. Call it after each test. */
   dispose(): Promise<void>;
 }
 
 /** Creates one in-memory phone for a Jest test. Its state outlives a relaunch of the app. */
 export function createFakeServices(apiUrl: string): FakeServices {
+  const location = createFakeLocation();
   const notifications = createFakeNotifications();
   const pushGateway = createFakePushGateway(apiUrl);
   let database: Promise<SqlDatabase> | undefined;
@@ -39,7 +40,7 @@ export function createFakeServices(apiUrl: string): FakeServices {
   return {
     apiUrl,
     tokenStore: createFakeTokenStore(),
-    location: createFakeLocation(),
+    location,
     backgroundTasks: createFakeBackgroundTasks(),
     notifications,
     pushGateway,
@@ -54,6 +55,8 @@ export function createFakeServices(apiUrl: string): FakeServices {
     crashReporter: createFakeCrashReporter(),
     async dispose() {
       pushGateway.unregister();
+      // Settles pending position requests, which clears their timeouts.
+      location.setHasFix(true);
       await notifications.cancelAllNotifications();
     },
   };

@@ -24,7 +24,7 @@ export interface FakeLocation extends LocationService {
   setAccess(access: Partial<LocationAccess>): void;
   /** Sets the highest permission that the prompts grant. */
   setPromptAnswer(promptAnswer: PromptAnswer): void;
-  /** While `hasFix` is false, `getCurrentPosition` never settles and watchers receive nothing. */
+  /** While `hasFix` is false, `getCurrentPosition` stays pending and watchers receive nothing. */
   setHasFix(hasFix: boolean): void;
 }
 
@@ -43,6 +43,17 @@ export function createFakeLocation(): FakeLocation {
 
   function setAccess(access: Partial<LocationAccess>): void {
     store.setState((state) => ({ access: { ...state.access, ...access } }));
+  }
+
+  function waitForFix(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = store.subscribe(({ hasFix }) => {
+        if (hasFix) {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
   }
 
   function assertAccess(): void {
@@ -80,8 +91,8 @@ export function createFakeLocation(): FakeLocation {
     },
     async getCurrentPosition() {
       assertAccess();
-      const { hasFix, position } = store.getState();
-      return hasFix ? position : new Promise<never>(() => undefined);
+      if (!store.getState().hasFix) await waitForFix();
+      return store.getState().position;
     },
     async watchPosition(listener) {
       assertAccess();

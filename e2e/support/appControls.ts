@@ -22,30 +22,21 @@ export async function createAppControls(page: Page, backendProxy: TcpProxy) {
     });
   }, ONLINE_STORAGE_KEY);
 
-  /** Changes only what the connectivity service reports. */
-  async function reportConnectivity(isConnected: boolean): Promise<void> {
-    await page.evaluate(
-      ({ storageKey, isOnline }) => {
-        localStorage.setItem(storageKey, String(isOnline));
-        window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
-      },
-      { storageKey: ONLINE_STORAGE_KEY, isOnline: isConnected },
-    );
-  }
-
-  async function relaunchApp(): Promise<void> {
-    await page.reload();
-    await waitForFakes(page);
-  }
-
   return {
     page,
-    reportConnectivity,
-    relaunchApp,
-    setBackendReachable: backendProxy.setForwarding,
+    async relaunchApp() {
+      await page.reload();
+      await waitForFakes(page);
+    },
     async setAirplaneMode(isEnabled: boolean) {
       backendProxy.setForwarding(!isEnabled);
-      await reportConnectivity(!isEnabled);
+      await page.evaluate(
+        ({ storageKey, isOnline }) => {
+          localStorage.setItem(storageKey, String(isOnline));
+          window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+        },
+        { storageKey: ONLINE_STORAGE_KEY, isOnline: !isEnabled },
+      );
     },
     setPosition: (position: Coordinates) =>
       page.evaluate((value) => window.fieldhopFakes.location.setPosition(value), position),

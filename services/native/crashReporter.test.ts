@@ -8,20 +8,26 @@ const mockSendEnvelope = jest.fn();
 
 // The real SDK, with a transport that records envelopes and without the Metro symbolicator.
 jest.mock('@sentry/react-native', () => {
-  // The SDK starts a cleanup interval on import, which would keep Jest running.
-  jest.useFakeTimers();
-  const sentry = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
+  // The SDK starts cleanup intervals on import and in init, which would keep Jest running.
+  function runWithFakeTimers<Result>(callback: () => Result) {
+    jest.useFakeTimers();
+    const result = callback();
+    jest.useRealTimers();
+    return result;
+  }
+  const sentry = runWithFakeTimers(() => jest.requireActual('@sentry/react-native'));
   return {
     ...sentry,
     init: jest.fn((options) =>
-      sentry.init({
-        ...options,
-        enableNative: false,
-        transport: () => ({ send: mockSendEnvelope, flush: async () => true }),
-        integrations: (integrations: { name: string }[]) =>
-          integrations.filter(({ name }) => name !== 'DebugSymbolicator'),
-      }),
+      runWithFakeTimers(() =>
+        sentry.init({
+          ...options,
+          enableNative: false,
+          transport: () => ({ send: mockSendEnvelope, flush: async () => true }),
+          integrations: (integrations: { name: string }[]) =>
+            integrations.filter(({ name }) => name !== 'DebugSymbolicator'),
+        }),
+      ),
     ),
   };
 });
