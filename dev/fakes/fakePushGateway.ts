@@ -16,7 +16,7 @@ export function createFakePushGateway(apiUrl: string): FakePushGateway {
   const emitter = createEmitter<AlertPayload>();
   let socket: Socket | null = null;
 
-  function unregister(): void {
+  function closeSocket(): void {
     socket?.disconnect();
     socket = null;
   }
@@ -25,11 +25,11 @@ export function createFakePushGateway(apiUrl: string): FakePushGateway {
     isConnected: () => socket?.connected ?? false,
     deliverMessage: emitter.emit,
     async register(token) {
-      unregister();
+      closeSocket();
       socket = io(apiUrl, { transports: ['websocket'], forceNew: true, auth: { token } });
       socket.on('push:message', emitter.emit);
     },
-    unregister,
+    unregister: closeSocket,
     onMessage: emitter.subscribe,
   };
 }
