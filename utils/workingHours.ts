@@ -1,4 +1,5 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import Joi from 'joi';
 
 import type { Availability, TimeRange } from '@/types/models';
 
@@ -15,8 +16,20 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 const DEFAULT_RANGE: TimeRange = { startMin: 9 * minutesInHour, endMin: 17 * minutesInHour };
 
-export function isValidRange({ startMin, endMin }: TimeRange): boolean {
-  return startMin < endMin;
+const timeRangeSchema = Joi.object<TimeRange>({
+  startMin: Joi.number(),
+  endMin: Joi.number().greater(Joi.ref('startMin')).messages({
+    'number.greater':
+      'The end must be after the start. For a night shift, end at midnight, then add the remaining hours to the next day.',
+  }),
+});
+
+export function getRangeErrorMessage(range: TimeRange): string | null {
+  return timeRangeSchema.validate(range).error?.message ?? null;
+}
+
+export function isValidRange(range: TimeRange): boolean {
+  return getRangeErrorMessage(range) === null;
 }
 
 function getExclusiveEndMin({ endMin }: TimeRange): number {

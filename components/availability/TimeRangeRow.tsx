@@ -8,13 +8,11 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { colors, radii, sizes, spacing, tones } from '@/constants/theme';
 import { useServices } from '@/hooks/useAppRuntime';
 import type { TimeRange } from '@/types/models';
-import { isValidRange, setRangeBound } from '@/utils/workingHours';
+import { getRangeErrorMessage, setRangeBound } from '@/utils/workingHours';
 import { formatRangeBound } from '@/utils/workingHoursFormats';
 
 const BOUNDS = ['startMin', 'endMin'] as const;
 const LABEL_BY_BOUND = { startMin: 'Start', endMin: 'End' };
-const INVALID_RANGE_MESSAGE =
-  'The end must be after the start. For a night shift, end at midnight, then add the remaining hours to the next day.';
 
 interface TimeRangeRowProps {
   range: TimeRange;
@@ -28,7 +26,7 @@ export function TimeRangeRow(props: TimeRangeRowProps): ReactElement {
   const { range, rangeNumber, onChange, onRemove } = props;
   const { TimePicker } = useServices();
   const [editedBound, setEditedBound] = useState<keyof TimeRange | null>(null);
-  const isValid = isValidRange(range);
+  const errorMessage = getRangeErrorMessage(range);
 
   return (
     <View style={styles.field}>
@@ -38,7 +36,7 @@ export function TimeRangeRow(props: TimeRangeRowProps): ReactElement {
             key={bound}
             aria-label={`${LABEL_BY_BOUND[bound]} of range ${rangeNumber}, ${formatRangeBound(range, bound)}`}
             onPress={() => setEditedBound(bound)}
-            style={[styles.time, !isValid && styles.invalidTime]}
+            style={[styles.time, errorMessage !== null && styles.invalidTime]}
           >
             <AppText variant="caption" color="secondary">
               {LABEL_BY_BOUND[bound]}
@@ -48,7 +46,7 @@ export function TimeRangeRow(props: TimeRangeRowProps): ReactElement {
         ))}
         <IconButton icon="trash-outline" label={`Remove range ${rangeNumber}`} onPress={onRemove} />
       </View>
-      <FieldError message={isValid ? null : INVALID_RANGE_MESSAGE} />
+      <FieldError message={errorMessage} />
       {/* iOS presents a modal over a sheet only when it is a descendant of that sheet. */}
       {editedBound !== null && (
         <TimePicker
