@@ -13,7 +13,6 @@ const { name, slug, scheme, version, userInterfaceStyle, backgroundColor, icon, 
   rootDirectory,
   { skipPlugins: true },
 ).exp;
-const iconPath = path.join('..', icon);
 
 module.exports = {
   name,
@@ -23,6 +22,7 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   extra,
-  icon: iconPath,
-  web: { favicon: iconPath },
+  icon: path.join('..', icon),
+  // Expo resolves a relative favicon path against the working directory.
+  web: { favicon: path.join(rootDirectory, icon) },
 };
