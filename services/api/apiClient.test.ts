@@ -14,6 +14,16 @@ function startRequest(fetchImplementation: typeof fetch) {
   return { ...networkObserver, endSlowRequest, onError, completion };
 }
 
+function downloadCsv(body: string, headers: Record<string, string>): Promise<string> {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue(new Response(body, { headers: { 'Content-Type': 'text/csv', ...headers } }));
+  const networkObserver = { onReachability: jest.fn(), onSlowRequest: jest.fn() };
+  const api = createApiClient({ apiUrl: 'https://api.example.com', networkObserver });
+  const query = { from: '2026-11-01', to: '2026-11-30', timeZone: 'UTC' };
+  return unwrapResult(api.GET('/api/earnings/export', { params: { query }, parseAs: 'text' }));
+}
+
 describe('a stalled request', () => {
   function startStalledRequest() {
     return startRequest(
@@ -68,4 +78,37 @@ it.each([
   await completion;
 
   expect(isRetryableError(onError.mock.calls[0][0])).toBe(isRetryable);
+});
+
+// Expo's fetch on Android resolves text() with the bytes that arrived before the connection broke.
+describe('a truncated reply', () => {
+  const JSON_HEADERS = { 'Content-Type': 'application/json' };
+
+  it.each(['', '{"status":"onl'])('with the JSON body %j is a network error', async (body) => {
+    const { onError, completion } = startRequest(
+      async () => new Response(body, { headers: JSON_HEADERS }),
+    );
+
+    await completion;
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'network_error' }));
+  });
+
+  it('with fewer bytes than its Content-Length is a network error', async () => {
+    const download = downloadCsv('Date,Total\r\n2026-11-01,3', { 'Content-Length': '30' });
+
+    await expect(download).rejects.toMatchObject({ code: 'network_error' });
+  });
+});
+
+describe('a complete CSV', () => {
+  it('is accepted after its byte order mark is stripped', async () => {
+    await expect(downloadCsv('Área\r\n', { 'Content-Length': '10' })).resolves.toBe('Área\r\n');
+  });
+
+  it('is accepted when compression made it longer', async () => {
+    const headers = { 'Content-Length': '26', 'Content-Encoding': 'gzip' };
+
+    await expect(downloadCsv('Date\r\n', headers)).resolves.toBe('Date\r\n');
+  });
 });

@@ -4,6 +4,7 @@ import type { paths } from '@/types/api';
 import type { Problem } from '@/types/models';
 
 import { ApiError } from './apiError';
+import { readCompleteBody } from './responseBody';
 
 const SLOW_REQUEST_MS = 3000;
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -39,7 +40,7 @@ async function fetchWithTimeout(request: Request, observer: NetworkObserver): Pr
   try {
     const response = await fetch(request, { signal: abortController.signal });
     // The body is read here so that the timeout also covers a reply that stalls midway.
-    const body = await response.text();
+    const body = await readCompleteBody(response);
     observer.onReachability(true);
     return new Response(body || null, { status: response.status });
   } catch {
