@@ -10,6 +10,8 @@ import { queryKeys } from './queryKeys';
 const LIST_KEY = [...queryKeys.offers, 'list'];
 const DETAIL_KEY = [...queryKeys.offers, 'detail'];
 
+type ClosingResponse = 'accepted' | 'taken' | 'expired';
+
 function isOfferPending(offer: ApiSchemas['Offer']): boolean {
   return offer.response === 'pending';
 }
@@ -54,16 +56,30 @@ export function storeOffer(queryClient: QueryClient, receivedOffer: ApiSchemas['
   return offer;
 }
 
-/** Closes the pending offer for `jobId`. An offer that the worker has answered keeps its answer. */
+/** An offer that the worker has answered keeps its answer. */
+function closeMatchingOffers(
+  queryClient: QueryClient,
+  isMatch: (offer: Offer) => boolean,
+  response: ClosingResponse,
+): void {
+  queryClient.setQueriesData<Offer>({ queryKey: DETAIL_KEY }, (offer) =>
+    offer && isMatch(offer) && isOfferPending(offer) ? { ...offer, response } : undefined,
+  );
+  updateOfferList(queryClient, (offers) => offers.filter((offer) => !isMatch(offer)));
+}
+
+/** Closes the pending offer for `jobId`. */
 export function closeOffer(
   queryClient: QueryClient,
   jobId: string,
-  response: 'accepted' | 'taken' | 'expired',
+  response: ClosingResponse,
 ): void {
-  queryClient.setQueriesData<Offer>({ queryKey: DETAIL_KEY }, (offer) =>
-    offer?.jobId === jobId && isOfferPending(offer) ? { ...offer, response } : undefined,
-  );
-  updateOfferList(queryClient, (offers) => offers.filter((offer) => offer.jobId !== jobId));
+  closeMatchingOffers(queryClient, (offer) => offer.jobId === jobId, response);
+}
+
+/** Not by job: Android pauses timers in the background, so the job may have a newer offer by now. */
+function expireOffer(queryClient: QueryClient, offerId: string): void {
+  closeMatchingOffers(queryClient, (offer) => offer.id === offerId, 'expired');
 }
 
 export function watchOfferList(
@@ -80,8 +96,8 @@ export function scheduleOfferExpiry(queryClient: QueryClient): Unsubscribe {
   let timers: ReturnType<typeof setTimeout>[] = [];
   const stopWatching = watchOfferList(queryClient, (offers) => {
     timers.forEach(clearTimeout);
-    timers = offers.map(({ jobId, deadlineMs }) =>
-      setTimeout(() => closeOffer(queryClient, jobId, 'expired'), deadlineMs - Date.now()),
+    timers = offers.map(({ id, deadlineMs }) =>
+      setTimeout(() => expireOffer(queryClient, id), deadlineMs - Date.now()),
     );
   });
   return () => {
