@@ -87,6 +87,15 @@ async function fetchJob({ api, queryClient }: QueryContext, jobId: string): Prom
   return storeJob(queryClient, job);
 }
 
+function getCachedActiveJobIds(queryClient: QueryClient): Set<string> {
+  const jobs = [
+    ...queryClient.getQueriesData<Job>({ queryKey: queryKeys.jobs }).map(([, job]) => job),
+    // The current job is a separate row in SQLite, so a kill can leave it outdated.
+    getCachedCurrentJob(queryClient),
+  ];
+  return new Set(jobs.flatMap((job) => (job && isJobActive(job) ? [job.id] : [])));
+}
+
 async function fetchCurrentJob(context: QueryContext): Promise<Job | null> {
   const { api, queryClient } = context;
   const { items } = await unwrapResult(
@@ -95,9 +104,9 @@ async function fetchCurrentJob(context: QueryContext): Promise<Job | null> {
   const [activeJob] = items;
 
   // A job that ended while the phone was disconnected is still cached with its street.
-  for (const [, job] of queryClient.getQueriesData<Job>({ queryKey: queryKeys.jobs })) {
-    if (job !== undefined && isJobActive(job) && job.id !== activeJob?.id) {
-      await fetchJob(context, job.id);
+  for (const jobId of getCachedActiveJobIds(queryClient)) {
+    if (jobId !== activeJob?.id) {
+      await fetchJob(context, jobId);
     }
   }
   if (activeJob !== undefined) {

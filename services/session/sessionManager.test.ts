@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { changeJob } from '@/dev/fakes/server/jobRoutes';
 import { buildJob, buildOffer, buildWorker, SITE, STREET } from '@/dev/fakes/server/records';
 import { getShownAlertIds, launchOnlineSession } from '@/dev/testing/onlinePhone';
 import { createTestPhone, launchTestApp, type TestPhone } from '@/dev/testing/testPhone';
+import { queryKeys } from '@/services/queries/queryKeys';
 import { useSessionStore } from '@/stores/sessionStore';
 
 async function expireWithQueuedChange(phone: TestPhone) {
@@ -78,6 +80,18 @@ it('erases the street of a job that ended while the app was not running', async 
   const phone = await launchOnlineSession({ jobs: [job] });
   phone.getSessionManager().close();
   phone.server.publishJob(job, { state: 'completed' });
+
+  await phone.launchHeadless();
+
+  await waitFor(async () => expect(await phone.dumpDatabase()).not.toContain(STREET));
+});
+
+it('erases the street after a kill between the two writes of a cancelled job', async () => {
+  const job = buildJob();
+  const phone = await launchOnlineSession({ jobs: [job] });
+  const cancelledJob = changeJob(job, { state: 'cancelled', cancelReason: 'Nobody is home' });
+  phone.getSession().queryClient.setQueryData([...queryKeys.jobs, job.id], cancelledJob);
+  await phone.waitUntilStored('Nobody is home');
 
   await phone.launchHeadless();
 
