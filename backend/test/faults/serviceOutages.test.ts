@@ -4,7 +4,12 @@ import { enqueueWebhook } from '../../src/core/webhooks.js';
 import { runConcurrently } from '../support/concurrency.js';
 import { backdateRow, database } from '../support/database.js';
 import { createEmail, createOfferedJob, createOnlineWorker } from '../support/factories.js';
-import { requestSignInCode, signInByEmail } from '../support/signIn.js';
+import {
+  receiveSignInCode,
+  requestSignInCode,
+  signInByEmail,
+  submitSignInCode,
+} from '../support/signIn.js';
 import { connectSocket } from '../support/sockets.js';
 import { APP_TIMEOUT_MS, hangWebhookReceiver } from './support/faults.js';
 import { server, smtpProxy, webhookReceiver } from './support/processServer.js';
@@ -35,6 +40,18 @@ describe('an SMTP outage', () => {
     smtpProxy.setMode('forward');
 
     expect(await signInByEmail(email)).toHaveProperty('token');
+  });
+
+  it('keeps the delivered code valid when a resend fails', async () => {
+    const email = createEmail();
+    smtpProxy.setMode('forward');
+    const code = await receiveSignInCode(email);
+    smtpProxy.setMode('reset');
+    await requestSignInCode(email);
+
+    const response = await submitSignInCode(email, code);
+
+    expect(response.status).toBe(201);
   });
 });
 

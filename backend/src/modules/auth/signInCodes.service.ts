@@ -55,16 +55,6 @@ export async function sendSignInCode(
   await consumeRateLimit(emailLimiter, getLimiterKey(email));
 
   const code = generateNumericCode(SIGN_IN_CODE_DIGIT_COUNT);
-  const codeFields = {
-    codeHash: hashCode(config.OTP_SECRET, email, code),
-    wrongAttemptCount: 0,
-    expiresAt: sql`${databaseTime} + make_interval(mins => ${CODE_TTL_MINUTES})`,
-  };
-  await database
-    .insert(signInCodes)
-    .values({ email, ...codeFields })
-    .onConflictDoUpdate({ target: signInCodes.email, set: codeFields });
-
   try {
     await mailer.sendMail({
       to: email,
@@ -76,6 +66,17 @@ export async function sendSignInCode(
     await refundRateLimit(emailLimiter, getLimiterKey(email));
     throw error;
   }
+
+  // Stored after the mail is sent, so that a failed resend leaves the delivered code valid.
+  const codeFields = {
+    codeHash: hashCode(config.OTP_SECRET, email, code),
+    wrongAttemptCount: 0,
+    expiresAt: sql`${databaseTime} + make_interval(mins => ${CODE_TTL_MINUTES})`,
+  };
+  await database
+    .insert(signInCodes)
+    .values({ email, ...codeFields })
+    .onConflictDoUpdate({ target: signInCodes.email, set: codeFields });
 }
 
 /** Returns rather than throws for a wrong code, so that the attempt count commits. */
