@@ -44,10 +44,11 @@ export const coordinatesSchema = z
   .object({ lat: degreesSchema.min(-90).max(90), lng: degreesSchema.min(-180).max(180) })
   .openapi('Coordinates');
 
-/** Rewrites a space separator, and offsets such as +0530 or +05, in the form that zod accepts. */
+/** Rewrites a space separator, omitted seconds and offsets such as +0530 or +05 for zod. */
 function normalizeTimestamp(timestamp: string): string {
   return timestamp
     .replace(' ', 'T')
+    .replace(/(T\d{2}:\d{2})([Z+-])/, '$1:00$2')
     .replace(/([+-]\d{2})(\d{2})$/, '$1:$2')
     .replace(/([+-]\d{2})$/, '$1:00');
 }

@@ -24,16 +24,19 @@ it('creates an open job when no worker is eligible', async () => {
   expect(response).toMatchObject({ status: 201, body: { job: { ...request, state: 'open' } } });
 });
 
-it.each(['2030-05-01T09:00:00+05:30', '2030-05-01T09:00:00+0530', '2030-04-30 22:30:00-05'])(
-  'returns the scheduledAt %s in UTC',
-  async (scheduledAt) => {
-    const category = await createCategory();
+it.each([
+  '2030-05-01T09:00:00+05:30',
+  '2030-05-01T09:00:00+0530',
+  '2030-04-30 22:30:00-05',
+  '2030-05-01T09:00+05:30',
+  '2030-05-01T03:30Z',
+])('returns the scheduledAt %s in UTC', async (scheduledAt) => {
+  const category = await createCategory();
 
-    const { job } = await requestJob(category.id, { scheduledAt });
+  const { job } = await requestJob(category.id, { scheduledAt });
 
-    expect(job.scheduledAt).toBe('2030-05-01T03:30:00.000Z');
-  },
-);
+  expect(job.scheduledAt).toBe('2030-05-01T03:30:00.000Z');
+});
 
 it('answers a repeated clientId with 200, the same job and no passcodes', async () => {
   const request = buildJobRequest((await createCategory()).id, { clientId: randomUUID() });
