@@ -9,6 +9,8 @@ const secret = requiredString.min(
   MIN_SECRET_LENGTH,
   `must have at least ${MIN_SECRET_LENGTH} characters`,
 );
+// No Bearer token could match a key with other characters.
+const apiKey = secret.regex(/^[!-~]+$/, 'must be printable ASCII without spaces or line breaks');
 
 const databaseConfigSchema = z.object({
   DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -19,8 +21,8 @@ const configSchema = databaseConfigSchema
     SMTP_URL: requiredString.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
     MAIL_FROM: requiredString,
     OTP_SECRET: secret,
-    CUSTOMER_API_KEY: secret,
-    BACK_OFFICE_API_KEY: secret,
+    CUSTOMER_API_KEY: apiKey,
+    BACK_OFFICE_API_KEY: apiKey,
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     CURRENCY: z

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { loadConfig } from '../../src/config.js';
@@ -46,6 +46,18 @@ it.each([
   ['WEBHOOK_SECRET', 'not base64'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => loadConfig({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(`${name}: `);
+});
+
+describe.each(['CUSTOMER_API_KEY', 'BACK_OFFICE_API_KEY'])('%s', (name) => {
+  it.each([
+    ['a space', ' x'],
+    ['a trailing line break', '\n'],
+    ['a non-ASCII character', 'é'],
+  ])('is rejected with %s, which a Bearer token cannot hold', (_description, suffix) => {
+    const apiKey = 'x'.repeat(32) + suffix;
+
+    expect(() => loadConfig({ ...REQUIRED_SETTINGS, [name]: apiKey })).toThrow(`${name}: `);
+  });
 });
 
 it('requires WEBHOOK_SECRET with WEBHOOK_URL', () => {
