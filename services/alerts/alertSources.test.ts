@@ -227,6 +227,17 @@ it('alerts for a chat message that was sent while the socket was down', async ()
   await waitFor(() => expect(getShownAlertIds(phone)).toEqual(['chat_message:message-1']));
 });
 
+it('alerts for a missed chat message before the background task ends', async () => {
+  const job = buildJob();
+  const phone = await launchOnlineSession({ jobs: [job] });
+  phone.server.state.messages.push(buildMessage({ id: 'message-1', jobId: job.id }));
+  job.unreadMessageCount = 1;
+
+  await phone.services.backgroundTasks.runPeriodicTask();
+
+  expect(getShownAlertIds(phone)).toEqual(['chat_message:message-1']);
+});
+
 it("alerts for an agent's reply to a ticket", async () => {
   const ticket = buildTicket();
   ticket.messages.push(buildAgentReply(ticket.id, { id: 'reply-1' }));

@@ -1,5 +1,6 @@
 import type { BackgroundTaskHandlers, LocationService } from '@/services/appServices';
-import { getCurrentJobQuery } from '@/services/queries/jobQueries';
+import { getCachedCurrentJob, getCurrentJobQuery } from '@/services/queries/jobQueries';
+import { getThreadQuery } from '@/services/queries/messageQueries';
 import { getOfferListQuery } from '@/services/queries/offerQueries';
 import type { SessionManager } from '@/services/session/sessionManager';
 import type { WorkerSession } from '@/services/session/workerSession';
@@ -24,24 +25,34 @@ async function reconnectAndFlush(session: WorkerSession): Promise<void> {
   ]);
 }
 
+/** Storing these replies raises the alerts that a suspended socket missed. */
+async function raiseMissedAlerts(session: WorkerSession): Promise<void> {
+  const { queryClient, alertPresenter } = session;
+  await Promise.all([
+    queryClient.prefetchQuery({ ...getOfferListQuery(session), staleTime: 0 }),
+    queryClient.prefetchQuery({ ...getCurrentJobQuery(session), staleTime: 0 }),
+  ]);
+  const job = getCachedCurrentJob(queryClient);
+  if (job !== null && job.unreadMessageCount > 0) {
+    // Joins the request that a message's alert waits for, so that the task does not end first.
+    await queryClient.prefetchInfiniteQuery(getThreadQuery(session, job.id));
+  }
+  await alertPresenter.waitUntilIdle();
+}
+
 /** No step's failure stops the next one, and the next run retries it. */
 async function synchronizeInBackground(
   session: WorkerSession,
   position: Position | null,
 ): Promise<void> {
-  const { queryClient, locationReporter } = session;
+  const { locationReporter } = session;
   const shouldUpload = position !== null && locationReporter.isTracking();
   await Promise.allSettled([
     shouldUpload ? locationReporter.uploadPosition(position) : undefined,
     reconnectAndFlush(session),
   ]);
   if (locationReporter.isTracking()) {
-    // Storing these replies raises the alerts that a suspended socket missed.
-    await Promise.all([
-      queryClient.prefetchQuery({ ...getOfferListQuery(session), staleTime: 0 }),
-      queryClient.prefetchQuery({ ...getCurrentJobQuery(session), staleTime: 0 }),
-    ]);
-    await session.alertPresenter.waitUntilIdle();
+    await raiseMissedAlerts(session);
   }
 }
 
