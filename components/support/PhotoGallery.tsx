@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { ScreenModal } from '@/components/ui/ScreenModal';
 import { colors, spacing } from '@/constants/theme';
 
 import { PhotoRow } from './PhotoRow';
@@ -20,13 +21,7 @@ function PhotoViewer({ title, path, onClose }: PhotoViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      aria-label={title}
-      onRequestClose={onClose}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <ScreenModal isVisible label={title} onClose={onClose}>
       <View
         onAccessibilityEscape={onClose}
         style={[styles.surface, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -39,7 +34,7 @@ function PhotoViewer({ title, path, onClose }: PhotoViewerProps): ReactElement {
         </View>
         <TicketPhoto path={path} contentFit="contain" />
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }
 

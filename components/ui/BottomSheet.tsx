@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenModal } from './ScreenModal';
 import { useSwipeToDismiss } from './useSwipeToDismiss';
 
 const DRAG_HANDLE_WIDTH = 36;
@@ -30,57 +31,45 @@ export function BottomSheet({
   footer,
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const { gesture, swipeStyle } = useSwipeToDismiss('down', onClose);
 
   return (
-    <Modal
-      aria-label={title}
-      visible={isVisible}
-      onRequestClose={onClose}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
-      {/* On Android, a Modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
+    <ScreenModal isVisible={isVisible} label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, { paddingBottom: insets.bottom }, swipeStyle]}
+          <GestureDetector gesture={gesture}>
+            <View style={styles.header}>
+              <View style={styles.dragHandle} />
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+          </GestureDetector>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.section, Boolean(footer) && styles.contentAboveFooter]}
           >
-            <GestureDetector gesture={gesture}>
-              <View style={styles.header}>
-                <View style={styles.dragHandle} />
-                <AppText role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
-            </GestureDetector>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.section, Boolean(footer) && styles.contentAboveFooter]}
-            >
-              {children}
-            </ScrollView>
-            {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+            {children}
+          </ScrollView>
+          {footer ? <View style={[styles.section, styles.footer]}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </ScreenModal>
   );
 }
 
