@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { buildJob, getTimestamp } from '@/dev/fakes/server/records';
 import { launchOnlineApp, publishOffer } from '@/dev/testing/onlinePhone';
+import { delayNextReply } from '@/dev/testing/replyInterception';
 import { pressControl } from '@/dev/testing/testPhone';
 import { buildOfferAlert } from '@/services/alerts/alertPayloads';
 import { closeOffer } from '@/services/queries/offerQueries';
@@ -178,6 +179,21 @@ it('returns to Home without the offer after Decline', async () => {
   await pressControl('button', 'Decline');
 
   expect(await screen.findByText('No offers')).toBeVisible();
+});
+
+it('keeps a newer offer open when the reply to Decline arrives late', async () => {
+  const { phone, offer } = await openOffer();
+  const delayedReply = delayNextReply(`POST /api/offers/${offer.id}/decline`);
+  await pressControl('button', 'Decline');
+  const deliverReply = await delayedReply;
+  publishOffer(phone, { instructions: 'Ring twice' });
+  await pressControl('button', /New job/);
+  await screen.findByText('Ring twice');
+
+  deliverReply();
+
+  await waitFor(() => expect(phone.getSession().queryClient.isMutating()).toBe(0));
+  expect(screen.getByText('Ring twice')).toBeVisible();
 });
 
 it('shows a declined offer as declined when its alert is opened again', async () => {

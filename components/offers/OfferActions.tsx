@@ -43,7 +43,7 @@ export function OfferActions({ offer }: { offer: Offer }): ReactElement {
   const navigation = useAppNavigation();
   const openJobTab = useOpenJobTab();
   const isFocused = useIsFocused();
-  const { state, isAccepting, isDeclining, errorMessage, acceptOffer, declineOffer } =
+  const { state, isAccepting, isDeclining, hasDeclined, errorMessage, acceptOffer, declineOffer } =
     useOfferResponse(offer);
   const isAssigned = state === 'assigned';
   const notice = state === 'pending' || isAssigned ? null : NOTICE_BY_RESPONSE[state];
@@ -56,6 +56,13 @@ export function OfferActions({ offer }: { offer: Offer }): ReactElement {
       openJobTab();
     }
   }, [isAssigned, isFocused, openJobTab]);
+
+  // goBack closes the top screen, which can be another offer by the time the reply arrives.
+  useEffect(() => {
+    if (hasDeclined && isFocused) {
+      navigation.goBack();
+    }
+  }, [hasDeclined, isFocused, navigation]);
 
   return (
     <>
@@ -74,7 +81,7 @@ export function OfferActions({ offer }: { offer: Offer }): ReactElement {
             variant="outline"
             isLoading={isDeclining}
             disabled={isAccepting || isAssigned}
-            onPress={() => declineOffer(() => navigation.goBack())}
+            onPress={declineOffer}
             style={styles.secondary}
           />
         )}

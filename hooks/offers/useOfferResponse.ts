@@ -20,9 +20,11 @@ interface OfferResponse {
   state: Offer['response'] | 'assigned' | 'unconfirmed';
   isAccepting: boolean;
   isDeclining: boolean;
+  /** False for an offer that was declined before this screen opened. */
+  hasDeclined: boolean;
   errorMessage: string | null;
   acceptOffer(): void;
-  declineOffer(onDeclined: () => void): void;
+  declineOffer(): void;
 }
 
 export function useOfferResponse(offer: Offer): OfferResponse {
@@ -86,6 +88,7 @@ export function useOfferResponse(offer: Offer): OfferResponse {
     state: getState(),
     isAccepting: acceptMutation.isPending,
     isDeclining: declineMutation.isPending,
+    hasDeclined: declineMutation.isSuccess,
     errorMessage:
       (acceptMutation.error && getErrorMessage(acceptMutation.error, 'accept this job')) ??
       (declineMutation.error && getErrorMessage(declineMutation.error, 'decline this offer')),
@@ -95,10 +98,10 @@ export function useOfferResponse(offer: Offer): OfferResponse {
         acceptMutation.mutate();
       }
     },
-    declineOffer(onDeclined) {
+    declineOffer() {
       if (!isResponding()) {
         acceptMutation.reset();
-        declineMutation.mutate(undefined, { onSuccess: onDeclined });
+        declineMutation.mutate();
       }
     },
   };
