@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getTimestamp } from '@/dev/fakes/server/records';
 import { buildRunningJob } from '@/dev/testing/jobFixtures';
 import { openJob } from '@/dev/testing/jobScreens';
+import { dropNextReply } from '@/dev/testing/replyInterception';
 import { pressControl } from '@/dev/testing/testPhone';
 
 async function openExtendTime(job = buildRunningJob(10)) {
@@ -91,6 +92,17 @@ it('refuses a request without a connection', async () => {
   await pressControl('button', 'Request 30 more minutes');
 
   expect(await screen.findByText('Connection needed to request more time')).toBeVisible();
+});
+
+it('shows no error for an approved request whose reply was lost', async () => {
+  const { job, phone } = await openExtendTime();
+  dropNextReply(`POST /api/jobs/${job.id}/extensions`);
+  await requestExtension(30);
+
+  phone.server.publishJob(job, { extensions: [{ ...job.extensions[0], state: 'approved' }] });
+
+  await screen.findByText('Approved');
+  expect(screen.queryByText('Connection needed to request more time')).not.toBeOnTheScreen();
 });
 
 it('explains a job that has no extension options', async () => {

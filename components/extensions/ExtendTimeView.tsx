@@ -28,6 +28,7 @@ export function ExtendTimeView({ job }: { job: RunningJob }): ReactElement {
   const openJobTab = useOpenJobTab();
   const extensionRequest = useRequestExtension(job.id);
   const [chosenMinutes, setChosenMinutes] = useState(DEFAULT_EXTENSION_MINUTES);
+  const [extensionCountAtRequest, setExtensionCountAtRequest] = useState(0);
 
   const options = job.extensionOptions;
   const [latestExtension] = job.extensions;
@@ -35,11 +36,15 @@ export function ExtendTimeView({ job }: { job: RunningJob }): ReactElement {
   const selectedMinutes = isAwaitingDecision ? latestExtension.minutes : chosenMinutes;
   const selectedOption = options.find(({ minutes }) => minutes === selectedMinutes) ?? options[0];
 
-  const errorMessage =
-    extensionRequest.error && getErrorMessage(extensionRequest.error, 'request more time');
+  // A new extension means that the request succeeded and only its reply was lost.
+  const hasFailed = extensionRequest.isError && job.extensions.length === extensionCountAtRequest;
+  const errorMessage = hasFailed
+    ? getErrorMessage(extensionRequest.error, 'request more time')
+    : null;
 
   // Button ignores a second tap until the promise settles.
   function requestExtension(option: ExtensionOption): Promise<unknown> {
+    setExtensionCountAtRequest(job.extensions.length);
     return Promise.allSettled([extensionRequest.mutateAsync(option)]);
   }
 
