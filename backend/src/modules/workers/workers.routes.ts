@@ -4,13 +4,8 @@ import { getBearerToken, workerAudience } from '../../core/audiences.js';
 import { problemResponse } from '../../core/errorHandler.js';
 import { createRouter, defineJsonBody, defineJsonResponse } from '../../core/router.js';
 import { coordinatesSchema } from '../../core/validation.js';
-import {
-  getWorker,
-  updateLocation,
-  updateProfile,
-  updatePushToken,
-  updateStatus,
-} from './workers.service.js';
+import { updateLocation } from './location.service.js';
+import { getWorker, updateProfile, updatePushToken, updateStatus } from './workers.service.js';
 import {
   profileUpdateSchema,
   pushTokenSchema,

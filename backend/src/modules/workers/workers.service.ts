@@ -1,8 +1,7 @@
-import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 
-import { databaseTime, definePreparedQuery, type Executor } from '../../core/database.js';
+import type { Executor } from '../../core/database.js';
 import { createNotFoundError, createValidationError, ProblemError } from '../../core/errors.js';
-import type { Coordinates } from '../../core/geo.js';
 import type { Runtime } from '../../core/runtime.js';
 import { hashToken } from '../../core/secrets.js';
 import { runUnitOfWork } from '../../core/unitOfWork.js';
@@ -12,19 +11,6 @@ import { serviceCategories } from '../categories/categories.model.js';
 import { workers, type WorkerRow } from './workers.model.js';
 import { isProfileComplete, serializeWorker } from './workers.serializer.js';
 import type { ProfileUpdate, PushToken, StatusUpdate, Worker } from './workers.validation.js';
-
-const getLocationUpdateQuery = definePreparedQuery((database) =>
-  database
-    .update(workers)
-    .set({
-      lastLat: sql`${sql.placeholder('lat')}`,
-      lastLng: sql`${sql.placeholder('lng')}`,
-      lastSeenAt: databaseTime,
-    })
-    // An upload in flight during an account deletion must not store a position again.
-    .where(and(eq(workers.id, sql.placeholder('workerId')), isNotNull(workers.authUserId)))
-    .prepare('update_worker_location'),
-);
 
 export async function getWorker(executor: Executor, workerId: string): Promise<Worker> {
   const [account] = await executor
@@ -128,14 +114,6 @@ export function updateStatus(
     await updateWorker(transaction, workerId, { status });
     return getWorker(transaction, workerId);
   });
-}
-
-export async function updateLocation(
-  { database }: Runtime,
-  workerId: string,
-  { lat, lng }: Coordinates,
-): Promise<void> {
-  await getLocationUpdateQuery(database).execute({ workerId, lat, lng });
 }
 
 export async function updatePushToken(
