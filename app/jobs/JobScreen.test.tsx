@@ -48,6 +48,16 @@ describe('before the start', () => {
     await waitFor(() => expect(job.state).toBe('en_route'));
   });
 
+  it('shows progress on Navigate until the step is stored', async () => {
+    const phone = await openJob(buildJob());
+    const { statusOutbox } = phone.getSession();
+    jest.spyOn(statusOutbox, 'enqueue').mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('button', 'Navigate');
+
+    expect(await screen.findByRole('button', { name: 'Navigate', busy: true })).toBeVisible();
+  });
+
   it('marks a queued step as pending', async () => {
     const phone = await openJob(buildJob());
     phone.setSignal(false);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useQueueTransition } from '@/hooks/jobs/useJobTransitions';
+import { useTransitionQueue } from '@/hooks/jobs/useJobTransitions';
 import type { Job } from '@/types/models';
 
 import { ReasonSheet } from './ReasonSheet';
@@ -14,12 +14,17 @@ const SUGGESTED_REASONS = [
 ];
 
 export function CancelJobButton({ job }: { job: Job }): ReactElement {
-  const queueTransition = useQueueTransition(job);
+  const { queueTransition, isStoring } = useTransitionQueue(job);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <Button label="Cancel job" variant="dangerText" onPress={() => setIsSheetVisible(true)} />
+      <Button
+        label="Cancel job"
+        isLoading={isStoring}
+        variant="dangerText"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <ReasonSheet
         isVisible={isSheetVisible}
         title="Cancel this job?"

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useQueueTransition } from '@/hooks/jobs/useJobTransitions';
+import { useTransitionQueue } from '@/hooks/jobs/useJobTransitions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Job } from '@/types/models';
 import { getDueOtpType } from '@/utils/jobState';
 
 export function NextStepButton({ job }: { job: Job }): ReactElement {
   const navigation = useAppNavigation();
-  const queueTransition = useQueueTransition(job);
+  const { queueTransition, isStoring } = useTransitionQueue(job);
   const otpType = getDueOtpType(job);
   const isLocked = job.lockedAt !== null;
 
@@ -18,7 +18,9 @@ export function NextStepButton({ job }: { job: Job }): ReactElement {
   }
 
   if (otpType === null) {
-    return <Button label="Navigate" icon="navigate" onPress={startNavigation} />;
+    return (
+      <Button label="Navigate" icon="navigate" isLoading={isStoring} onPress={startNavigation} />
+    );
   }
   return (
     <Button

@@ -5,7 +5,7 @@ import { ReasonSheet } from '@/components/jobs/ReasonSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { useQueueTransition } from '@/hooks/jobs/useJobTransitions';
+import { useTransitionQueue } from '@/hooks/jobs/useJobTransitions';
 import { useOpenJobTab } from '@/hooks/jobs/useOpenJobTab';
 import { playSuccessHaptic } from '@/services/haptics';
 import type { Coordinates } from '@/types/geo';
@@ -20,7 +20,7 @@ interface ArrivalControlsProps {
 }
 
 export function ArrivalControls({ job, position }: ArrivalControlsProps): ReactElement {
-  const queueTransition = useQueueTransition(job);
+  const { queueTransition, isStoring } = useTransitionQueue(job);
   const openJobTab = useOpenJobTab();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isAtSite = position !== null && isWithinArrivalRadius(position, job);
@@ -41,6 +41,7 @@ export function ArrivalControls({ job, position }: ArrivalControlsProps): ReactE
       <Button
         label="Arrived"
         icon={isAtSite ? 'flag' : 'lock-closed'}
+        isLoading={isStoring}
         disabled={!isAtSite}
         onPress={() => queueArrival()}
       />
