@@ -20,8 +20,9 @@ export function createTicketRoutes(state: ServerState): Hono {
       const activeTickets = state.tickets.filter((ticket) =>
         ['open', 'in_progress'].includes(ticket.state),
       );
+      const listedTickets = state.tickets.map((ticket) => ({ ...ticket, messages: undefined }));
       return context.json({
-        ...getPage(context, state.tickets),
+        ...getPage(context, listedTickets),
         totalCount: state.tickets.length,
         activeCount: activeTickets.length,
       });
