@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TextField } from '@/components/ui/TextField';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/textSchema';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -18,15 +18,10 @@ interface ReasonForm {
 }
 
 const reasonSchema = Joi.object<ReasonForm>({
-  reason: Joi.string()
-    .trim()
-    .custom((reason: string, helpers) =>
-      countCharacters(reason) > MAX_REASON_LENGTH ? helpers.error('string.max') : reason,
-    )
-    .messages({
-      'string.empty': 'Choose a reason or write your own.',
-      'string.max': `Keep the reason to ${MAX_REASON_LENGTH} characters or fewer.`,
-    }),
+  reason: createTextSchema(MAX_REASON_LENGTH).messages({
+    'string.empty': 'Choose a reason or write your own.',
+    'string.max': `Keep the reason to ${MAX_REASON_LENGTH} characters or fewer.`,
+  }),
 });
 
 interface ReasonSheetProps {
